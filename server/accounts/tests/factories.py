@@ -1,0 +1,13 @@
+import factory
+
+from accounts.models import User
+from engine.languages import LangCode
+
+
+class UserFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = User
+
+    email = factory.Sequence(lambda index: f"user{index}@example.com")
+    display_name = factory.Sequence(lambda index: f"User {index}")
+    home_language = LangCode.EN

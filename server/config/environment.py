@@ -1,0 +1,31 @@
+"""Turns environment variables into Django settings."""
+
+from pathlib import Path
+
+import environ
+from django.core.exceptions import ImproperlyConfigured
+
+SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+DATABASE_POOL_SIZE = 10
+DATABASE_TIMEOUT_SECONDS = 5
+
+env = environ.Env()
+
+
+def get_required_variable(name: str) -> str:
+    value: str = env.str(name, default="")
+    if not value:
+        raise ImproperlyConfigured(f"environment variable {name} is missing or empty; see .env.example")
+    return value
+
+
+def build_databases(database_url: str) -> dict[str, dict[str, object]]:
+    database = env.db_url_config(database_url)
+    pool = {"min_size": 1, "max_size": DATABASE_POOL_SIZE, "timeout": DATABASE_TIMEOUT_SECONDS}
+    options = {"pool": pool, "connect_timeout": DATABASE_TIMEOUT_SECONDS, **database.get("OPTIONS", {})}
+    return {"default": {**database, "CONN_HEALTH_CHECKS": True, "OPTIONS": options}}
+
+
+def build_redis_channel_layers(redis_url: str) -> dict[str, dict[str, object]]:
+    # The core Redis layer silently drops events under load; the Pub/Sub layer does not.
+    return {"default": {"BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer", "CONFIG": {"hosts": [redis_url]}}}

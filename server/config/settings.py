@@ -1,0 +1,26 @@
+"""Production settings. .env.example describes each variable."""
+
+from config.base_settings import *
+from config.environment import build_databases, build_redis_channel_layers, env, get_required_variable
+
+SECRET_KEY = get_required_variable("SECRET_KEY")
+ALLOWED_HOSTS = get_required_variable("ALLOWED_HOSTS").replace(",", " ").split()
+DATABASES = build_databases(get_required_variable("DATABASE_URL"))
+MEDIA_ROOT = get_required_variable("MEDIA_ROOT")
+REST_FRAMEWORK["NUM_PROXIES"] = int(get_required_variable("NUM_PROXIES"))
+
+CELERY_BROKER_URL = get_required_variable("REDIS_URL")
+CHANNEL_LAYERS = build_redis_channel_layers(CELERY_BROKER_URL)
+
+vars().update(env.email_url_config(get_required_variable("EMAIL_URL")))
+DEFAULT_FROM_EMAIL = get_required_variable("DEFAULT_FROM_EMAIL")
+EMAIL_TIMEOUT = 10
+
+TRANSLATION_ENGINE = "engine.production.create_production_engine"
+LLM_BASE_URL = get_required_variable("LLM_BASE_URL")
+LLM_MODEL = get_required_variable("LLM_MODEL")
+SPEECH_BASE_URL = get_required_variable("SPEECH_BASE_URL")
+SPEECH_MODEL = get_required_variable("SPEECH_MODEL")
+
+ALLOWED_EMAIL_DOMAINS = env.str("ALLOWED_EMAIL_DOMAINS", default="").lower().replace(",", " ").split()
+RATE_LIMIT_OVERRIDES = env.dict("RATE_LIMIT_OVERRIDES", cast={"value": int}, default={})

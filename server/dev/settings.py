@@ -1,0 +1,18 @@
+"""Settings for `npm run dev`. A real service replaces its stand-in when its address is set."""
+
+from config.environment import build_redis_channel_layers, env, get_required_variable
+from dev.base_settings import *
+
+EMAIL_BACKEND = "dev.mail.SubjectLineEmailBackend"
+
+if redis_url := env.str("REDIS_URL", default=""):
+    CHANNEL_LAYERS = build_redis_channel_layers(redis_url)
+    CELERY_BROKER_URL = redis_url
+    CELERY_TASK_ALWAYS_EAGER = False
+
+if env.str("LLM_BASE_URL", default="") or env.str("SPEECH_BASE_URL", default=""):
+    TRANSLATION_ENGINE = "engine.production.create_production_engine"
+    LLM_BASE_URL = get_required_variable("LLM_BASE_URL")
+    LLM_MODEL = get_required_variable("LLM_MODEL")
+    SPEECH_BASE_URL = get_required_variable("SPEECH_BASE_URL")
+    SPEECH_MODEL = get_required_variable("SPEECH_MODEL")
