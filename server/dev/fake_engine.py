@@ -1,7 +1,9 @@
 from collections.abc import Iterator, Sequence
 
+from PIL import ImageStat
 from PIL.Image import Image
 
+from dev.french_menu import build_menu_blocks
 from engine.detection import detect_language
 from engine.interface import (
     REQUEST_TIMEOUT_SECONDS,
@@ -11,6 +13,7 @@ from engine.interface import (
     TranslationEngine,
 )
 from engine.languages import LangCode
+from engine.ocr.exposure import is_dark
 from engine.ocr.results import OcrResult
 
 FAKE_TRANSCRIPT = "Where is the station?"
@@ -18,6 +21,7 @@ FAKE_IDIOM_NOTE = "This is a figure of speech, translated by its meaning."
 FAKE_CONFIDENCE = 0.9
 KNOWN_IDIOMS = ("cats and dogs", "piece of cake", "break a leg", "pijpenstelen", "bułka z masłem")
 FAKE_OVERVIEW_LENGTH = 300
+MAX_BLANK_STANDARD_DEVIATION = 2
 
 
 class FakeEngine(TranslationEngine):
@@ -59,4 +63,13 @@ class FakeEngine(TranslationEngine):
         )
 
     def run_ocr(self, image: Image, language: LangCode | None) -> OcrResult:
-        raise NotImplementedError
+        """Return no text for a blank image, and the demo menu for any other image."""
+        if max(ImageStat.Stat(image).stddev) < MAX_BLANK_STANDARD_DEVIATION:
+            return OcrResult(is_dark=is_dark(image))
+        return OcrResult(
+            blocks=build_menu_blocks(image.width, image.height),
+            language=language or LangCode.FR,
+            language_confidence=FAKE_CONFIDENCE,
+            candidate_languages=(language or LangCode.FR,),
+            is_dark=is_dark(image),
+        )
