@@ -5,11 +5,13 @@ from django.core.asgi import get_asgi_application
 from django.utils.module_loading import import_string
 
 from config.body_size import BodySizeLimitMiddleware
+from engine.loader import preload_engine
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 http_application = BodySizeLimitMiddleware(get_asgi_application())
 # Consumers import models, so they can load only after get_asgi_application() has set up Django.
 websocket_application = URLRouter(import_string("rooms.routing.websocket_urlpatterns"))
+preload_engine()
 
 application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

@@ -5,10 +5,11 @@ from lingua import IsoCode639_1, LanguageDetector, LanguageDetectorBuilder
 
 from engine.interface import LanguageDetection
 from engine.languages import LangCode
+from engine.links import remove_links
 
 CANDIDATE_COUNT = 3
 # Lingua's scores understate its accuracy, so they are raised to this power and renormalized.
-CALIBRATION_EXPONENT = 2
+CALIBRATION_EXPONENT = 2.5
 
 
 @cache
@@ -19,7 +20,8 @@ def load_detector() -> LanguageDetector:
 
 
 def detect_language(text: str) -> LanguageDetection:
-    scores = load_detector().compute_language_confidence_values(unicodedata.normalize("NFKC", text))
+    words = remove_links(unicodedata.normalize("NFC", text))
+    scores = load_detector().compute_language_confidence_values(words)
     weights = {
         LangCode[score.language.iso_code_639_1.name]: score.value**CALIBRATION_EXPONENT
         for score in scores

@@ -12,7 +12,7 @@ REQUEST_TIMEOUT_SECONDS = 14.0
 BACKGROUND_TIMEOUT_SECONDS = 90.0
 MIN_DETECTION_CONFIDENCE = 0.6
 MAX_IDIOM_NOTE_LENGTH = 200
-MAX_SUMMARY_WINDOW_LENGTH = 4000
+MAX_SUMMARY_WINDOW_LENGTH = 2000
 
 
 @dataclass(frozen=True)
@@ -76,9 +76,7 @@ class TranslationEngine(Protocol):
     def detect_language(self, text: str) -> LanguageDetection:
         """Rank the supported languages for `text`, without calling a model server."""
 
-    def summarize_transcript(
-        self, window_text: str, *, previous_overview: str, language: LangCode
-    ) -> Summary:
+    def summarize_transcript(self, window_text: str, *, previous_overview: str, language: LangCode) -> Summary:
         """Summarize `window_text` in `language`, and merge it into `previous_overview`.
 
         The caller limits `window_text` to MAX_SUMMARY_WINDOW_LENGTH characters.

@@ -27,3 +27,7 @@ class LangCode(TextChoices):
     IT = "it", "Italian"
     CA = "ca", "Catalan"
     HY = "hy", "Armenian"
+
+
+def get_language_name(code: str) -> str:
+    return str(LangCode(code).label)

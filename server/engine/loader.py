@@ -4,6 +4,7 @@ from functools import cache
 from django.conf import settings
 from django.utils.module_loading import import_string
 
+from engine.detection import load_detector
 from engine.interface import TranslationEngine
 
 
@@ -16,3 +17,9 @@ def get_engine() -> TranslationEngine:
     """
     create_engine: Callable[[], TranslationEngine] = import_string(settings.TRANSLATION_ENGINE)
     return create_engine()
+
+
+def preload_engine() -> None:
+    """Load the language models, which takes seconds, before the first request needs them."""
+    get_engine()
+    load_detector()
