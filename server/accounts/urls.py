@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from accounts.views import ProfileView, RequestCodeView, SignOutView, VerifyCodeView
+
+urlpatterns = [
+    path("auth/request-code", RequestCodeView.as_view()),
+    path("auth/verify", VerifyCodeView.as_view()),
+    path("auth/sign-out", SignOutView.as_view()),
+    path("profile", ProfileView.as_view()),
+]

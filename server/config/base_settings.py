@@ -47,6 +47,9 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "ErrorCode": "config.errors.get_error_codes",
         "LangCode": "engine.languages.LangCode",
+        "SessionState": "translation.models.SessionState",
+        "SessionType": "translation.models.SessionType",
+        "TurnSessionType": "translation.serializers.TURN_SESSION_TYPES",
     },
 }
 
@@ -55,6 +58,18 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BEAT_SCHEDULE = {
+    "requeue-account-erasures": {
+        "task": "accounts.tasks.requeue_account_erasures",
+        "schedule": timedelta(minutes=10),
+    },
+    "delete-expired-sessions": {
+        "task": "translation.tasks.delete_expired_sessions",
+        "schedule": timedelta(hours=1),
+    },
+    "delete-expired-sign-in-codes": {
+        "task": "accounts.tasks.delete_expired_sign_in_codes",
+        "schedule": timedelta(hours=1),
+    },
     "delete-expired-rate-limit-counters": {
         "task": "accounts.tasks.delete_expired_rate_limit_counters",
         "schedule": timedelta(hours=1),

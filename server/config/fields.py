@@ -1,10 +1,21 @@
 import unicodedata
+from functools import partial
 
 from rest_framework import serializers
+
+from engine.languages import LangCode
+
+INVISIBLE_CATEGORIES = {"Cc", "Cf", "Zl", "Zp", "Zs"}
+
+# The choice keys are enum members, unlike in LangCode.choices, so a validated value is a LangCode and not a str.
+LanguageField = partial(serializers.ChoiceField, [(language, language.label) for language in LangCode])
 
 
 class NormalizedTextField(serializers.CharField):
     """User-written text, trimmed and in NFC. `max_length` counts code points of the result, as the app does."""
 
     def to_internal_value(self, data: str) -> str:
-        return unicodedata.normalize("NFC", super().to_internal_value(data))
+        text = unicodedata.normalize("NFC", super().to_internal_value(data))
+        if not self.allow_blank and all(unicodedata.category(character) in INVISIBLE_CATEGORIES for character in text):
+            self.fail("blank")
+        return text

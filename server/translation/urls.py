@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from translation.views import SaveSessionView, TranscriptionView, UtteranceView
+
+urlpatterns = [
+    path("utterances", UtteranceView.as_view()),
+    path("transcriptions", TranscriptionView.as_view()),
+    path("sessions/<uuid:pk>/save", SaveSessionView.as_view()),
+]
