@@ -38,6 +38,7 @@ class Session(models.Model):
     lang_b = models.CharField(max_length=2, choices=LangCode, null=True)
     started_at = models.DateTimeField(default=timezone.now)
     ended_at = models.DateTimeField(null=True)
+    updated_at = models.DateTimeField(auto_now=True)
     summary = models.TextField(null=True)
     state = models.CharField(max_length=16, choices=SessionState, default=SessionState.ACTIVE)
 
