@@ -19,6 +19,14 @@ def get_required_variable(name: str) -> str:
     return value
 
 
+def get_allowed_email_domains() -> list[str]:
+    return [domain.strip().lower().removeprefix("@") for domain in env.list("ALLOWED_EMAIL_DOMAINS", default=[])]
+
+
+def get_rate_limit_overrides() -> dict[str, int]:
+    return {name.strip(): int(count) for name, count in env.dict("RATE_LIMIT_OVERRIDES", default={}).items()}
+
+
 def build_databases(database_url: str) -> dict[str, dict[str, object]]:
     database = env.db_url_config(database_url)
     pool = {"min_size": 1, "max_size": DATABASE_POOL_SIZE, "timeout": DATABASE_TIMEOUT_SECONDS}

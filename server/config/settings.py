@@ -1,7 +1,14 @@
 """Production settings. .env.example describes each variable."""
 
 from config.base_settings import *
-from config.environment import build_databases, build_redis_channel_layers, env, get_required_variable
+from config.environment import (
+    build_databases,
+    build_redis_channel_layers,
+    env,
+    get_allowed_email_domains,
+    get_rate_limit_overrides,
+    get_required_variable,
+)
 
 SECRET_KEY = get_required_variable("SECRET_KEY")
 ALLOWED_HOSTS = get_required_variable("ALLOWED_HOSTS").replace(",", " ").split()
@@ -22,5 +29,5 @@ LLM_MODEL = get_required_variable("LLM_MODEL")
 SPEECH_BASE_URL = get_required_variable("SPEECH_BASE_URL")
 SPEECH_MODEL = get_required_variable("SPEECH_MODEL")
 
-ALLOWED_EMAIL_DOMAINS = env.str("ALLOWED_EMAIL_DOMAINS", default="").lower().replace(",", " ").split()
-RATE_LIMIT_OVERRIDES = env.dict("RATE_LIMIT_OVERRIDES", cast={"value": int}, default={})
+ALLOWED_EMAIL_DOMAINS = get_allowed_email_domains()
+RATE_LIMIT_OVERRIDES = get_rate_limit_overrides()

@@ -1,9 +1,18 @@
 """Settings for `npm run dev`. A real service replaces its stand-in when its address is set."""
 
-from config.environment import build_redis_channel_layers, env, get_required_variable
+from config.environment import (
+    build_redis_channel_layers,
+    env,
+    get_allowed_email_domains,
+    get_rate_limit_overrides,
+    get_required_variable,
+)
 from dev.base_settings import *
 
+ROOT_URLCONF = "dev.urls"
 EMAIL_BACKEND = "dev.mail.SubjectLineEmailBackend"
+ALLOWED_EMAIL_DOMAINS = get_allowed_email_domains()
+RATE_LIMIT_OVERRIDES = get_rate_limit_overrides()
 
 if redis_url := env.str("REDIS_URL", default=""):
     CHANNEL_LAYERS = build_redis_channel_layers(redis_url)

@@ -1,0 +1,46 @@
+"""A recorded clip through the ASGI application and the production engine to the configured model servers."""
+
+from uuid import uuid4
+
+import httpx
+import pytest
+
+from accounts.tokens import issue_token
+from config.asgi import application
+from config.environment import SERVER_DIRECTORY
+from translation.models import Utterance
+
+pytestmark = [pytest.mark.integration, pytest.mark.django_db(transaction=True)]
+
+CLIP_PATH = SERVER_DIRECTORY / "engine/tests/clips/where-is-the-station.m4a"
+FILES = {"audio": (CLIP_PATH.name, CLIP_PATH.read_bytes(), "audio/mp4")}
+
+
+@pytest.fixture
+def http_client(user):
+    return httpx.AsyncClient(
+        transport=httpx.ASGITransport(application),
+        base_url="http://testserver",
+        headers={"Authorization": f"Bearer {issue_token(user)}"},
+    )
+
+
+@pytest.mark.parametrize("source_field", [{"sourceLang": "en"}, {}], ids=["given source", "detected source"])
+async def test_recorded_clip_becomes_utterance(http_client, source_field):
+    turn = {"id": str(uuid4()), "sessionId": str(uuid4()), "sessionType": "voice", "speaker": "single"}
+
+    response = await http_client.post("/utterances", data={**turn, **source_field, "targetLang": "vi"}, files=FILES)
+
+    assert response.status_code == 200, response.text
+    utterance = await Utterance.objects.aget(id=turn["id"])
+    assert "station" in utterance.source_text.lower()
+    assert utterance.source_lang == "en"
+    assert utterance.translated_text not in {"", utterance.source_text}
+    assert response.json()["utterance"]["translatedText"] == utterance.translated_text
+
+
+async def test_recorded_clip_becomes_transcription(http_client):
+    response = await http_client.post("/transcriptions", data={"language": "en"}, files=FILES)
+
+    assert response.status_code == 200, response.text
+    assert "station" in response.json()["text"].lower()
