@@ -13,10 +13,11 @@ MAX_PASTED_CODE_LENGTH = 100
 
 
 class NormalizedEmailField(serializers.EmailField):
-    """NFKC also converts the full-width characters that Chinese and Japanese keyboards produce."""
+    """Lowercases an address, converts full-width characters, and drops the invisible ones that pasting adds."""
 
     def to_internal_value(self, data: str) -> str:
-        return unicodedata.normalize("NFKC", super().to_internal_value(data)).lower()
+        email = unicodedata.normalize("NFKC", super().to_internal_value(data)).lower()
+        return "".join(character for character in email if unicodedata.category(character) != "Cf").strip()
 
 
 class SignInCodeSerializer(serializers.Serializer[None]):

@@ -1,5 +1,6 @@
 """Turns environment variables into Django settings."""
 
+import os
 from pathlib import Path
 
 import environ
@@ -13,7 +14,7 @@ env = environ.Env()
 
 
 def get_required_variable(name: str) -> str:
-    value: str = env.str(name, default="")
+    value = os.environ.get(name)
     if not value:
         raise ImproperlyConfigured(f"environment variable {name} is missing or empty; see .env.example")
     return value

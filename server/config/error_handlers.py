@@ -28,6 +28,7 @@ logger = logging.getLogger(__name__)
 API_ERROR_BY_EXCEPTION: dict[type[Exception], type[ApiError]] = {
     **API_ERROR_BY_ENGINE_ERROR,
     Http404: NotFoundError,
+    RecursionError: InvalidRequestError,  # Raised by json.loads for deeply nested input.
     RequestDataTooBig: RequestTooLargeError,
     exceptions.NotAuthenticated: NotAuthenticatedError,
     exceptions.AuthenticationFailed: NotAuthenticatedError,

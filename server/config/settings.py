@@ -14,7 +14,7 @@ SECRET_KEY = get_required_variable("SECRET_KEY")
 ALLOWED_HOSTS = get_required_variable("ALLOWED_HOSTS").replace(",", " ").split()
 DATABASES = build_databases(get_required_variable("DATABASE_URL"))
 MEDIA_ROOT = get_required_variable("MEDIA_ROOT")
-REST_FRAMEWORK["NUM_PROXIES"] = int(get_required_variable("NUM_PROXIES"))
+REST_FRAMEWORK = {**REST_FRAMEWORK, "NUM_PROXIES": int(get_required_variable("NUM_PROXIES"))}
 
 CELERY_BROKER_URL = get_required_variable("REDIS_URL")
 CHANNEL_LAYERS = build_redis_channel_layers(CELERY_BROKER_URL)

@@ -1,0 +1,42 @@
+import re
+from unittest.mock import Mock
+
+import pytest
+from rest_framework.test import APIClient
+
+EMAIL = "ana@example.com"
+
+
+@pytest.fixture
+def request_code(db):
+    def post(email=EMAIL, language="en", **extra):
+        return APIClient().post("/auth/request-code", {"email": email, "language": language}, **extra)
+
+    return post
+
+
+@pytest.fixture
+def receive_code(request_code, mailoutbox):
+    def receive(email=EMAIL, language="en"):
+        request_code(email, language)
+        return re.search(r"\b[0-9]{6}\b", mailoutbox[-1].subject).group()
+
+    return receive
+
+
+@pytest.fixture
+def verify_code(db):
+    return lambda code, email=EMAIL: APIClient().post("/auth/verify", {"email": email, "code": code})
+
+
+@pytest.fixture
+def connect_receiver(request):
+    """Return a function that connects a Mock to a signal until the test ends."""
+
+    def connect(signal):
+        receiver = Mock(spec=lambda **kwargs: None)
+        signal.connect(receiver)
+        request.addfinalizer(lambda: signal.disconnect(receiver))
+        return receiver
+
+    return connect

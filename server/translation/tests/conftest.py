@@ -1,0 +1,34 @@
+from uuid import uuid4
+
+import pytest
+from django.core.files.uploadedfile import SimpleUploadedFile
+
+from config.environment import SERVER_DIRECTORY
+
+CLIP_PATH = SERVER_DIRECTORY / "engine/tests/clips/where-is-the-station.m4a"
+
+
+@pytest.fixture
+def clip():
+    return SimpleUploadedFile(CLIP_PATH.name, CLIP_PATH.read_bytes())
+
+
+@pytest.fixture
+def post_turn(api_client):
+    """Return a function that posts a typed English-to-Dutch turn. A field given as None is omitted."""
+
+    def post(**overrides):
+        fields = {
+            "id": uuid4(),
+            "sessionId": uuid4(),
+            "sessionType": "conversation",
+            "speaker": "A",
+            "sourceLang": "en",
+            "targetLang": "nl",
+            "text": None if "audio" in overrides else "Good morning",
+            **overrides,
+        }
+        body = {name: value for name, value in fields.items() if value is not None}
+        return api_client.post("/utterances", body, format="multipart" if "audio" in body else "json")
+
+    return post
