@@ -8,6 +8,13 @@ from django.utils import timezone
 from translation.models import Session, SessionState
 
 DEFAULT_TITLE_LENGTH = 40
+CONTEXT_TURN_COUNT = 4
+
+
+def get_recent_texts(session: Session) -> list[str]:
+    """Return the source text of the session's last turns, oldest first."""
+    newest_first = session.utterances.reverse().values_list("source_text", flat=True)[:CONTEXT_TURN_COUNT]
+    return list(newest_first)[::-1]
 
 
 def build_default_title(text: str) -> str:
@@ -24,5 +31,5 @@ def save_session(*, user_id: UUID, session_id: UUID) -> Session:
         session.title = build_default_title(first_utterance.source_text)
     session.state = SessionState.SAVED
     session.ended_at = session.ended_at or timezone.now()
-    session.save(update_fields=["title", "state", "ended_at"])
+    session.save(update_fields=["title", "state", "ended_at", "updated_at"])
     return session

@@ -16,8 +16,8 @@ from engine.languages import LangCode
 from engine.loader import get_engine
 from translation.errors import SameLanguageError
 from translation.models import Session, SessionState, Speaker, Utterance
+from translation.sessions import get_recent_texts
 
-CONTEXT_TURN_COUNT = 4
 TURNS_PER_USER = RateLimit("turns_per_user", max_count=60, window=timedelta(minutes=1))
 
 
@@ -95,13 +95,11 @@ def check_session_access(turn: Turn, session: Session) -> None:
 
 
 def load_context(turn: Turn) -> list[str]:
-    """Return the source text of the session's last turns, oldest first."""
     session = Session.objects.filter(id=turn.session_id).first()
     if session is None:
         return []
     check_session_access(turn, session)
-    newest_first = session.utterances.reverse().values_list("source_text", flat=True)[:CONTEXT_TURN_COUNT]
-    return list(newest_first)[::-1]
+    return get_recent_texts(session)
 
 
 @transaction.atomic
@@ -127,5 +125,5 @@ def store_utterance(turn: Turn, source_text: str, source_lang: LangCode, transla
     check_session_access(turn, utterance.session)
     if is_new and session.state == SessionState.SAVED:
         session.ended_at = utterance.created_at
-        session.save(update_fields=["ended_at"])
+        session.save(update_fields=["ended_at", "updated_at"])
     return utterance
