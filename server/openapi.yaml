@@ -67,6 +67,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /messages/{message_id}/translate:
+    post:
+      operationId: translateMessageAgain
+      description: Retries a failed translation into the caller's language. Any other
+        translation is left as it is.
+      parameters:
+      - in: path
+        name: message_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /messages/lookup:
+    post:
+      operationId: lookUpMessages
+      description: Refetches messages of any of the caller's rooms, such as those
+        still pending. Other ids are omitted.
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageLookupRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /profile:
     get:
       operationId: profile_retrieve
@@ -126,6 +185,422 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rooms:
+    get:
+      operationId: listRooms
+      description: All of the caller's rooms, most recently active first.
+      tags:
+      - rooms
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Room'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createRoom
+      tags:
+      - rooms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateRoomRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Room'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rooms/{room_id}:
+    get:
+      operationId: getRoom
+      description: Every endpoint of a room gives a non-member `not_a_member`, also
+        when the room was deleted.
+      parameters:
+      - in: path
+        name: room_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rooms
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Room'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteRoom
+      description: Owner only.
+      parameters:
+      - in: path
+        name: room_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rooms
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rooms/{room_id}/join-code:
+    post:
+      operationId: replaceJoinCode
+      description: Owner only. The previous code stops working.
+      parameters:
+      - in: path
+        name: room_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rooms
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Room'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rooms/{room_id}/leave:
+    post:
+      operationId: leaveRoom
+      description: The owner gets `owner_cannot_leave`.
+      parameters:
+      - in: path
+        name: room_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rooms
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rooms/{room_id}/members:
+    get:
+      operationId: listMembers
+      description: The owner first, then the others by name.
+      parameters:
+      - in: path
+        name: room_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rooms
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rooms/{room_id}/members/{user_id}:
+    delete:
+      operationId: removeMember
+      description: Owner only. The removed user cannot join again until the owner
+        allows it.
+      parameters:
+      - in: path
+        name: room_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rooms
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rooms/{room_id}/messages:
+    get:
+      operationId: listMessages
+      description: Up to 50 messages, by default the newest. Starts each missing translation
+        into the caller's language.
+      parameters:
+      - in: query
+        name: after
+        schema:
+          type: string
+          format: uuid
+        description: Start after this message id. Overrides the others.
+      - in: query
+        name: before
+        schema:
+          type: string
+          format: uuid
+        description: End before this message id.
+      - in: path
+        name: room_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: unread
+        schema:
+          type: boolean
+        description: Start after the read position. Overrides `before`.
+      tags:
+      - rooms
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rooms/{room_id}/owner:
+    put:
+      operationId: transferOwnership
+      description: Owner only. The caller stays a member.
+      parameters:
+      - in: path
+        name: room_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rooms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferOwnershipRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Room'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rooms/{room_id}/read:
+    post:
+      operationId: markRead
+      description: Moves the read position forward to `messageId`. Neither fetching
+        nor sending moves it.
+      parameters:
+      - in: path
+        name: room_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rooms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Room'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rooms/{room_id}/removed-members:
+    get:
+      operationId: listRemovedMembers
+      description: Owner only.
+      parameters:
+      - in: path
+        name: room_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rooms
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RemovedMember'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rooms/{room_id}/removed-members/{user_id}:
+    delete:
+      operationId: allowRejoin
+      description: Owner only. Lets the removed user join with the room's code again.
+      parameters:
+      - in: path
+        name: room_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rooms
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rooms/join:
+    post:
+      operationId: joinRoom
+      description: 'Idempotent. Errors: `room_not_found`, `room_full`, `removed_from_room`,
+        `rate_limited`.'
+      tags:
+      - rooms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JoinRoomRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Room'
+          description: ''
         default:
           description: The request failed
           content:
@@ -213,8 +688,160 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /ws:
+    post:
+      operationId: exchangeEvents
+      description: |-
+        Describes the WebSocket at this path. Open it with the bearer header; a POST always fails.
+
+        A frame is one JSON event. Each client event gets exactly one reply, in order. The other server events are
+        pushes, which can be lost, repeated or reordered.
+
+        Heartbeat: send `heartbeat` on connect, then at least every 30 seconds, and reconnect when no reply comes.
+        Compare `heartbeat_ack` with the cached rooms, and refetch pending translations with POST /messages/lookup.
+
+        Resume: on a sequence gap, or when `lastSequence` is ahead, call GET /rooms/{room_id}/messages with `after`
+        set to the last contiguous message id, until `hasMore` is false.
+
+        Close codes: 4401, the token is missing or revoked, so do not reconnect; 4408, no frame for 90 seconds.
+        Reconnect after any code but 4401.
+      tags:
+      - ws
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientEventRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServerEvent'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
 components:
   schemas:
+    AckEvent:
+      type: object
+      description: The message is stored.
+      properties:
+        type:
+          type: string
+        clientId:
+          type: string
+        message:
+          $ref: '#/components/schemas/Message'
+      required:
+      - clientId
+      - message
+      - type
+    ClientEventRequest:
+      oneOf:
+      - $ref: '#/components/schemas/SendEventRequest'
+      - $ref: '#/components/schemas/HeartbeatEventRequest'
+      discriminator:
+        propertyName: type
+        mapping:
+          send: '#/components/schemas/SendEventRequest'
+          heartbeat: '#/components/schemas/HeartbeatEventRequest'
+    CreateRoomRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - name
+    ErrorCode:
+      type: string
+      enum:
+      - audio_too_long
+      - audio_unreadable
+      - email_domain_not_allowed
+      - email_not_sent
+      - engine_unavailable
+      - invalid_code
+      - invalid_request
+      - no_speech
+      - not_a_member
+      - not_authenticated
+      - not_found
+      - owner_cannot_leave
+      - permission_denied
+      - rate_limited
+      - removed_from_room
+      - request_too_large
+      - room_full
+      - room_not_found
+      - same_language
+      - server_error
+      - service_unavailable
+      - translation_failed
+    ErrorEvent:
+      type: object
+      description: |-
+        A frame was refused, and the socket stays open.
+
+        A send can succeed later after `rate_limited` or `service_unavailable`,
+        but not after `invalid_request` or `not_a_member`.
+      properties:
+        type:
+          type: string
+        code:
+          $ref: '#/components/schemas/ErrorCode'
+        detail:
+          type: string
+        clientId:
+          type: string
+          nullable: true
+      required:
+      - clientId
+      - code
+      - detail
+      - type
+    HeartbeatAckEvent:
+      type: object
+      description: Lists all of the caller's rooms, so a cached room that is absent
+        was left, removed or deleted.
+      properties:
+        type:
+          type: string
+        rooms:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoomPosition'
+      required:
+      - rooms
+      - type
+    HeartbeatEventRequest:
+      type: object
+      description: Answered by `heartbeat_ack` or `error`. Send one on connect, then
+        at least every 30 seconds.
+      properties:
+        type:
+          type: string
+          minLength: 1
+      required:
+      - type
+    JoinRoomRequest:
+      type: object
+      properties:
+        joinCode:
+          type: string
+          minLength: 1
+          description: Case and separators are ignored.
+          maxLength: 32
+      required:
+      - joinCode
     LangCode:
       enum:
       - en
@@ -260,6 +887,142 @@ components:
       enum:
       - language_uncertain
       type: string
+    MarkReadRequest:
+      type: object
+      properties:
+        messageId:
+          type: string
+          format: uuid
+      required:
+      - messageId
+    Member:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        role:
+          $ref: '#/components/schemas/MemberRole'
+        language:
+          $ref: '#/components/schemas/LangCode'
+        joinedAt:
+          type: string
+          format: date-time
+      required:
+      - displayName
+      - joinedAt
+      - language
+      - role
+      - userId
+    MemberRemovedEvent:
+      type: object
+      description: The caller was removed from the room, or left it. The other members
+        get `room_changed`.
+      properties:
+        type:
+          type: string
+        roomId:
+          type: string
+          format: uuid
+      required:
+      - roomId
+      - type
+    MemberRole:
+      enum:
+      - owner
+      - member
+      type: string
+    Message:
+      type: object
+      description: A message as the caller reads it. With a null `senderId` it is
+        a tombstone, which the app does not show.
+      properties:
+        id:
+          type: string
+          format: uuid
+        roomId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          description: 'Position in the room: 1, 2, 3 and so on, with no gaps.'
+        senderId:
+          type: string
+          format: uuid
+          nullable: true
+        senderName:
+          type: string
+          nullable: true
+        clientId:
+          type: string
+          nullable: true
+          description: Unique per room and sender.
+        text:
+          type: string
+        sourceLang:
+          $ref: '#/components/schemas/LangCode'
+        translations:
+          type: object
+          additionalProperties:
+            type: string
+          description: Text by LangCode. Holds the caller's language once it is translated.
+        translationStatus:
+          allOf:
+          - $ref: '#/components/schemas/TranslationStatus'
+          nullable: true
+          description: Null when the caller needs no translation. `translated` is
+            final.
+        idiomNote:
+          type: string
+          nullable: true
+          description: In the caller's language.
+        sentAt:
+          type: string
+          format: date-time
+      required:
+      - clientId
+      - id
+      - idiomNote
+      - roomId
+      - senderId
+      - senderName
+      - sentAt
+      - sequence
+      - sourceLang
+      - text
+      - translationStatus
+      - translations
+    MessageLookupRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - ids
+    MessagePage:
+      type: object
+      properties:
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+          description: Contiguous, oldest first.
+        hasMore:
+          type: boolean
+          description: 'With `after` or `unread`: newer messages exist. Otherwise:
+            older messages exist.'
+        historyVersion:
+          type: integer
+      required:
+      - hasMore
+      - historyVersion
+      - messages
     PatchedProfileRequest:
       type: object
       properties:
@@ -322,6 +1085,126 @@ components:
       - id
       - speechRate
       - voiceId
+    RemovedMember:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+      required:
+      - displayName
+      - userId
+    Room:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        lastSequence:
+          type: integer
+          description: 0 in a room with no messages.
+        lastReadSequence:
+          type: integer
+          description: The caller's read position.
+        historyVersion:
+          type: integer
+          description: 'When it changes, messages were erased: drop the room''s cached
+            messages.'
+        name:
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+        joinCode:
+          type: string
+          nullable: true
+          description: Null except for the owner.
+        createdAt:
+          type: string
+          format: date-time
+        unreadCount:
+          type: integer
+          description: Other members' messages after `lastReadSequence`.
+        memberCount:
+          type: integer
+        languageCount:
+          type: integer
+        lastMessage:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+      required:
+      - createdAt
+      - historyVersion
+      - id
+      - joinCode
+      - languageCount
+      - lastMessage
+      - lastReadSequence
+      - lastSequence
+      - memberCount
+      - name
+      - ownerId
+      - unreadCount
+    RoomChangedEvent:
+      type: object
+      description: 'The members, their languages, the owner, the join code or `historyVersion`
+        changed: refetch the room.'
+      properties:
+        type:
+          type: string
+        roomId:
+          type: string
+          format: uuid
+      required:
+      - roomId
+      - type
+    RoomDeletedEvent:
+      type: object
+      properties:
+        type:
+          type: string
+        roomId:
+          type: string
+          format: uuid
+      required:
+      - roomId
+      - type
+    RoomMessageEvent:
+      type: object
+      description: A new message, or a known one whose translation has finished or
+        failed. The sender gets it too.
+      properties:
+        type:
+          type: string
+        message:
+          $ref: '#/components/schemas/Message'
+      required:
+      - message
+      - type
+    RoomPosition:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        lastSequence:
+          type: integer
+          description: 0 in a room with no messages.
+        lastReadSequence:
+          type: integer
+          description: The caller's read position.
+        historyVersion:
+          type: integer
+          description: 'When it changes, messages were erased: drop the room''s cached
+            messages.'
+      required:
+      - historyVersion
+      - id
+      - lastReadSequence
+      - lastSequence
     SameLanguageTurn:
       type: object
       properties:
@@ -336,6 +1219,49 @@ components:
       enum:
       - same_language
       type: string
+    SendEventRequest:
+      type: object
+      description: Answered by `ack` or `error`. Sending the same `clientId` again
+        stores no second message.
+      properties:
+        type:
+          type: string
+          minLength: 1
+        roomId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - clientId
+      - roomId
+      - text
+      - type
+    ServerEvent:
+      oneOf:
+      - $ref: '#/components/schemas/AckEvent'
+      - $ref: '#/components/schemas/ErrorEvent'
+      - $ref: '#/components/schemas/HeartbeatAckEvent'
+      - $ref: '#/components/schemas/RoomMessageEvent'
+      - $ref: '#/components/schemas/RoomChangedEvent'
+      - $ref: '#/components/schemas/MemberRemovedEvent'
+      - $ref: '#/components/schemas/RoomDeletedEvent'
+      discriminator:
+        propertyName: type
+        mapping:
+          ack: '#/components/schemas/AckEvent'
+          error: '#/components/schemas/ErrorEvent'
+          heartbeat_ack: '#/components/schemas/HeartbeatAckEvent'
+          message: '#/components/schemas/RoomMessageEvent'
+          room_changed: '#/components/schemas/RoomChangedEvent'
+          member_removed: '#/components/schemas/MemberRemovedEvent'
+          room_deleted: '#/components/schemas/RoomDeletedEvent'
     SignInCodeRequest:
       type: object
       properties:
@@ -403,6 +1329,14 @@ components:
           writeOnly: true
       required:
       - audio
+    TransferOwnershipRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     TranslatedTurn:
       type: object
       properties:
@@ -416,6 +1350,12 @@ components:
     TranslatedTurnStatus:
       enum:
       - translated
+      type: string
+    TranslationStatus:
+      enum:
+      - pending
+      - translated
+      - failed
       type: string
     TurnRequest:
       type: object
@@ -513,26 +1453,6 @@ components:
       required:
       - code
       - detail
-    ErrorCode:
-      type: string
-      enum:
-      - audio_too_long
-      - audio_unreadable
-      - email_domain_not_allowed
-      - email_not_sent
-      - engine_unavailable
-      - invalid_code
-      - invalid_request
-      - no_speech
-      - not_authenticated
-      - not_found
-      - permission_denied
-      - rate_limited
-      - request_too_large
-      - same_language
-      - server_error
-      - service_unavailable
-      - translation_failed
   securitySchemes:
     tokenAuth:
       type: http

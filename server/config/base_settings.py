@@ -47,6 +47,8 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "ErrorCode": "config.errors.get_error_codes",
         "LangCode": "engine.languages.LangCode",
+        "MemberRole": "rooms.models.MemberRole",
+        "TranslationStatus": "rooms.models.TranslationStatus",
         "SessionState": "translation.models.SessionState",
         "SessionType": "translation.models.SessionType",
         "TurnSessionType": "translation.serializers.TURN_SESSION_TYPES",
@@ -57,7 +59,17 @@ SPECTACULAR_SETTINGS = {
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_TASK_ROUTES = {
+    "rooms.tasks.translate_message": {"queue": "rooms"},
+    "rooms.tasks.requeue_stale_translations": {"queue": "rooms"},
+}
 CELERY_BEAT_SCHEDULE = {
+    "requeue-stale-translations": {
+        "task": "rooms.tasks.requeue_stale_translations",
+        "schedule": timedelta(seconds=5),
+        "options": {"expires": 5},
+    },
+    "erase-deleted-rooms": {"task": "rooms.tasks.erase_deleted_rooms", "schedule": timedelta(hours=1)},
     "requeue-account-erasures": {
         "task": "accounts.tasks.requeue_account_erasures",
         "schedule": timedelta(minutes=10),

@@ -1,0 +1,94 @@
+import logging
+from collections.abc import Iterable
+from datetime import timedelta
+from uuid import UUID
+
+from celery import shared_task
+from django.db.models import QuerySet
+from django.db.models.functions import Now
+
+from config.database import release_database_connection
+from engine.errors import EngineUnavailableError, InvalidModelOutputError
+from engine.interface import BACKGROUND_TIMEOUT_SECONDS, Translation
+from engine.languages import LangCode
+from engine.loader import get_engine
+from rooms.localized_messages import localize_messages
+from rooms.models import Membership, Message, MessageTranslation, Room, RoomState, TranslationStatus
+from rooms.push import push_message
+
+logger = logging.getLogger(__name__)
+
+# Longer than an engine call, so a claim expires only when its worker has died.
+CLAIM_DURATION = timedelta(seconds=BACKGROUND_TIMEOUT_SECONDS + 10)
+REQUEUE_DELAY = timedelta(seconds=5)
+REQUEUE_BATCH_SIZE = 200
+CONTEXT_MESSAGE_COUNT = 3
+ERASE_BATCH_SIZE = 1000
+
+
+def enqueue_translations(translations: Iterable[MessageTranslation]) -> None:
+    for translation in translations:
+        translate_message.delay(translation.message_id, translation.language)
+
+
+def select_pending_translations() -> QuerySet[MessageTranslation]:
+    return MessageTranslation.objects.filter(status=TranslationStatus.PENDING)
+
+
+@shared_task
+def translate_message(message_id: UUID, language: str) -> None:
+    pending_translation = select_pending_translations().filter(message_id=message_id, language=language)
+    is_claimed = pending_translation.filter(claimable_at__lte=Now()).update(claimable_at=Now() + CLAIM_DURATION)
+    if not is_claimed:
+        return
+    try:
+        result = translate_with_context(Message.objects.get(id=message_id), LangCode(language))
+    except EngineUnavailableError as error:
+        logger.warning("translation of message_id=%s into %s stays pending: %s", message_id, language, error)
+        pending_translation.update(claimable_at=Now())
+        return
+    except InvalidModelOutputError as error:
+        logger.warning("translation of message_id=%s into %s failed: %s", message_id, language, error)
+        pending_translation.update(status=TranslationStatus.FAILED)
+    else:
+        pending_translation.update(status=TranslationStatus.TRANSLATED, text=result.text, idiom_note=result.idiom_note)
+    push_to_readers(message_id, language)
+
+
+def translate_with_context(message: Message, target_lang: LangCode) -> Translation:
+    context_range = (message.sequence - CONTEXT_MESSAGE_COUNT, message.sequence - 1)
+    earlier_messages = Message.objects.filter(room_id=message.room_id, sequence__range=context_range).exclude(text="")
+    context = list(earlier_messages.order_by("sequence").values_list("text", flat=True))
+    release_database_connection()
+    return get_engine().translate_text(
+        message.text,
+        source_lang=LangCode(message.source_lang),
+        target_lang=target_lang,
+        context=context,
+        timeout_seconds=BACKGROUND_TIMEOUT_SECONDS,
+    )
+
+
+def push_to_readers(message_id: UUID, language: str) -> None:
+    """Read the message and its readers again, because both can change during the engine call."""
+    for message in localize_messages(Message.objects.filter(id=message_id), language):
+        readers = Membership.objects.filter(room_id=message.room_id, language=language)
+        push_message(message, readers.values_list("user_id", flat=True))
+
+
+@shared_task
+def requeue_stale_translations() -> None:
+    """Recover from a lost task, a dead worker or an unavailable model server.
+
+    This task waits in the same queue as translate_message and expires there, so it adds nothing to a backlog.
+    """
+    stale_translations = select_pending_translations().filter(claimable_at__lte=Now() - REQUEUE_DELAY)
+    enqueue_translations(stale_translations.order_by("claimable_at")[:REQUEUE_BATCH_SIZE])
+
+
+@shared_task
+def erase_deleted_rooms() -> None:
+    for room in Room.objects.filter(state=RoomState.DELETED):
+        while message_ids := list(room.messages.values_list("id", flat=True)[:ERASE_BATCH_SIZE]):
+            Message.objects.filter(id__in=message_ids).delete()
+        room.delete()
