@@ -34,7 +34,7 @@ def connect_receiver(request):
     """Return a function that connects a Mock to a signal until the test ends."""
 
     def connect(signal):
-        receiver = Mock(spec=lambda **kwargs: None)
+        receiver = Mock()
         signal.connect(receiver)
         request.addfinalizer(lambda: signal.disconnect(receiver))
         return receiver
