@@ -67,6 +67,193 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /listen-sessions:
+    post:
+      operationId: listen_sessions_create
+      description: Start a session that translates into the home language. A repeated
+        id returns the first session.
+      tags:
+      - listen-sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListenStartRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListenSession'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /listen-sessions/{id}:
+    get:
+      operationId: listen_sessions_retrieve
+      description: Return the summary card.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listen-sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListenSession'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /listen-sessions/{id}/chunks:
+    post:
+      operationId: listen_sessions_chunks_create
+      description: |-
+        Transcribe and translate a chunk, also after the session was saved. Idempotent by `number`.
+
+        Retry after `engine_unavailable` or `rate_limited`. An offset of 3 hours gives `listen_limit_reached`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listen-sessions
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ListenChunkRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListenChunk'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /listen-sessions/{id}/gaps:
+    post:
+      operationId: listen_sessions_gaps_create
+      description: Record that capture was interrupted. Idempotent by `number`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listen-sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListenGapRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListenChunk'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /listen-sessions/{id}/stop:
+    post:
+      operationId: listen_sessions_stop_create
+      description: |-
+        Save the session and write its final summary in the background. Idempotent.
+
+        A session without any speech is not saved, and keeps the state `active`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listen-sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListenSession'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /listen-sessions/{id}/summary:
+    post:
+      operationId: listen_sessions_summary_create
+      description: Summarize, in the background, the speech uploaded since the last
+        summary.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listen-sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListenSession'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /messages/{message_id}/translate:
     post:
       operationId: translateMessageAgain
@@ -607,6 +794,123 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /sessions:
+    get:
+      operationId: sessions_list
+      description: The user's saved sessions, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSessionList'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sessions/{id}:
+    get:
+      operationId: sessions_retrieve
+      description: The user's saved sessions, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionDetail'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: sessions_partial_update
+      description: The user's saved sessions, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSessionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: sessions_destroy
+      description: The user's saved sessions, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /sessions/{id}/save:
     post:
       operationId: sessions_save_create
@@ -771,6 +1075,7 @@ components:
       - engine_unavailable
       - invalid_code
       - invalid_request
+      - listen_limit_reached
       - no_speech
       - not_a_member
       - not_authenticated
@@ -887,6 +1192,138 @@ components:
       enum:
       - language_uncertain
       type: string
+    ListenChunk:
+      type: object
+      properties:
+        number:
+          type: integer
+          maximum: 50000
+          minimum: 0
+          description: Ascending. Audio chunks and gaps share one sequence.
+        offsetMs:
+          type: integer
+          minimum: 0
+          description: Position in the recording.
+        durationMs:
+          type: integer
+          minimum: 0
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ListenChunkStatus'
+          readOnly: true
+          description: '`translated` and `untranslated` have an utterance; the latter
+            repeats the original as its translation. `untranscribed` and `interrupted`
+            are gaps to mark. `silent` held no speech and is not shown.'
+        utterance:
+          allOf:
+          - $ref: '#/components/schemas/Utterance'
+          readOnly: true
+          nullable: true
+      required:
+      - durationMs
+      - number
+      - offsetMs
+      - status
+      - utterance
+    ListenChunkRequest:
+      type: object
+      properties:
+        number:
+          type: integer
+          maximum: 50000
+          minimum: 0
+          description: Ascending. Audio chunks and gaps share one sequence.
+        offsetMs:
+          type: integer
+          minimum: 0
+          description: Position in the recording.
+        durationMs:
+          type: integer
+          minimum: 0
+        audio:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - audio
+      - durationMs
+      - number
+      - offsetMs
+    ListenChunkStatus:
+      enum:
+      - translated
+      - untranslated
+      - silent
+      - untranscribed
+      - interrupted
+      type: string
+    ListenGapRequest:
+      type: object
+      properties:
+        number:
+          type: integer
+          maximum: 50000
+          minimum: 0
+          description: Ascending. Audio chunks and gaps share one sequence.
+        offsetMs:
+          type: integer
+          minimum: 0
+          description: Position in the recording.
+        durationMs:
+          type: integer
+          minimum: 0
+      required:
+      - durationMs
+      - number
+      - offsetMs
+    ListenSession:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/SessionState'
+        sourceLang:
+          $ref: '#/components/schemas/LangCode'
+        targetLang:
+          allOf:
+          - $ref: '#/components/schemas/LangCode'
+          description: The user's home language when the session started.
+        summaryStatus:
+          allOf:
+          - $ref: '#/components/schemas/SummaryStatus'
+          description: Poll while `pending`. After `failed`, the next refresh covers
+            the same speech.
+        latestSummary:
+          allOf:
+          - $ref: '#/components/schemas/SummaryChunk'
+          nullable: true
+        overview:
+          type: string
+          nullable: true
+      required:
+      - id
+      - latestSummary
+      - overview
+      - sourceLang
+      - state
+      - summaryStatus
+      - targetLang
+    ListenStartRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client.
+        sourceLang:
+          allOf:
+          - $ref: '#/components/schemas/LangCode'
+          description: The speaker's language. It may be the home language.
+      required:
+      - id
+      - sourceLang
     MarkReadRequest:
       type: object
       properties:
@@ -1023,6 +1460,19 @@ components:
       - hasMore
       - historyVersion
       - messages
+    PaginatedSessionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Session'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - results
+      - nextCursor
     PatchedProfileRequest:
       type: object
       properties:
@@ -1044,6 +1494,13 @@ components:
           type: string
           description: Empty for the default voice.
           maxLength: 255
+    PatchedSessionRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
     Profile:
       type: object
       properties:
@@ -1262,6 +1719,152 @@ components:
           room_changed: '#/components/schemas/RoomChangedEvent'
           member_removed: '#/components/schemas/MemberRemovedEvent'
           room_deleted: '#/components/schemas/RoomDeletedEvent'
+    Session:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/SessionType'
+          readOnly: true
+        title:
+          type: string
+          maxLength: 60
+        langA:
+          allOf:
+          - $ref: '#/components/schemas/LangCode'
+          readOnly: true
+        langB:
+          allOf:
+          - $ref: '#/components/schemas/LangCode'
+          readOnly: true
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        endedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          description: Changes whenever the title or the content does.
+        durationMs:
+          type: integer
+          readOnly: true
+        utteranceCount:
+          type: integer
+          readOnly: true
+      required:
+      - durationMs
+      - endedAt
+      - id
+      - langA
+      - langB
+      - startedAt
+      - title
+      - type
+      - updatedAt
+      - utteranceCount
+    SessionDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/SessionType'
+          readOnly: true
+        title:
+          type: string
+          maxLength: 60
+        langA:
+          allOf:
+          - $ref: '#/components/schemas/LangCode'
+          readOnly: true
+        langB:
+          allOf:
+          - $ref: '#/components/schemas/LangCode'
+          readOnly: true
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        endedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          description: Changes whenever the title or the content does.
+        durationMs:
+          type: integer
+          readOnly: true
+        utteranceCount:
+          type: integer
+          readOnly: true
+        summary:
+          type: string
+          readOnly: true
+          nullable: true
+          description: The overview of a Listen session.
+        utterances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Utterance'
+          readOnly: true
+          description: The turns of a Conversation or Voice session.
+        listenChunks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListenChunk'
+          readOnly: true
+          description: The transcript of a Listen session, with its gaps.
+        summaryChunks:
+          type: array
+          items:
+            $ref: '#/components/schemas/SummaryChunk'
+          readOnly: true
+      required:
+      - durationMs
+      - endedAt
+      - id
+      - langA
+      - langB
+      - listenChunks
+      - startedAt
+      - summary
+      - summaryChunks
+      - title
+      - type
+      - updatedAt
+      - utteranceCount
+      - utterances
+    SessionState:
+      enum:
+      - active
+      - saved
+      type: string
+    SessionType:
+      enum:
+      - conversation
+      - voice
+      - listen
+      - photo
+      type: string
     SignInCodeRequest:
       type: object
       properties:
@@ -1307,6 +1910,31 @@ components:
       - A
       - B
       - single
+      type: string
+    SummaryChunk:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        windowStart:
+          type: string
+          format: date-time
+        text:
+          type: string
+      required:
+      - id
+      - sessionId
+      - text
+      - windowStart
+    SummaryStatus:
+      enum:
+      - ready
+      - pending
+      - failed
       type: string
     Transcription:
       type: object
@@ -1429,6 +2057,44 @@ components:
         idiomNote:
           type: string
           nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - idiomNote
+      - sessionId
+      - sourceLang
+      - sourceText
+      - speaker
+      - targetLang
+      - translatedText
+    UtteranceRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        speaker:
+          $ref: '#/components/schemas/Speaker'
+        sourceText:
+          type: string
+          minLength: 1
+        sourceLang:
+          $ref: '#/components/schemas/LangCode'
+        translatedText:
+          type: string
+          minLength: 1
+        targetLang:
+          $ref: '#/components/schemas/LangCode'
+        idiomNote:
+          type: string
+          nullable: true
+          minLength: 1
         createdAt:
           type: string
           format: date-time

@@ -5,6 +5,7 @@ from datetime import timedelta
 INSTALLED_APPS = [
     "django.contrib.auth",
     "django.contrib.contenttypes",
+    "django.contrib.postgres",
     "rest_framework",
     "drf_spectacular",
     "accounts",
@@ -49,6 +50,7 @@ SPECTACULAR_SETTINGS = {
         "LangCode": "engine.languages.LangCode",
         "MemberRole": "rooms.models.MemberRole",
         "TranslationStatus": "rooms.models.TranslationStatus",
+        "ListenChunkStatus": "listen.models.ListenChunkStatus",
         "SessionState": "translation.models.SessionState",
         "SessionType": "translation.models.SessionType",
         "TurnSessionType": "translation.serializers.TURN_SESSION_TYPES",
@@ -73,6 +75,14 @@ CELERY_BEAT_SCHEDULE = {
     "requeue-account-erasures": {
         "task": "accounts.tasks.requeue_account_erasures",
         "schedule": timedelta(minutes=10),
+    },
+    "finish-abandoned-listen-sessions": {
+        "task": "listen.tasks.finish_abandoned_sessions",
+        "schedule": timedelta(minutes=5),
+    },
+    "delete-empty-listen-sessions": {
+        "task": "listen.tasks.delete_empty_sessions",
+        "schedule": timedelta(hours=1),
     },
     "delete-expired-sessions": {
         "task": "translation.tasks.delete_expired_sessions",

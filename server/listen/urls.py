@@ -1,3 +1,12 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from listen import views
+
+urlpatterns = [
+    path("listen-sessions", views.ListenStartView.as_view()),
+    path("listen-sessions/<uuid:pk>", views.ListenSessionView.as_view()),
+    path("listen-sessions/<uuid:pk>/chunks", views.ListenChunkView.as_view()),
+    path("listen-sessions/<uuid:pk>/gaps", views.ListenGapView.as_view()),
+    path("listen-sessions/<uuid:pk>/summary", views.ListenSummaryView.as_view()),
+    path("listen-sessions/<uuid:pk>/stop", views.ListenStopView.as_view()),
+]
