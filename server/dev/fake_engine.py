@@ -52,9 +52,7 @@ class FakeEngine(TranslationEngine):
         candidates = detect_language(text).candidates
         return LanguageDetection(candidates, FAKE_CONFIDENCE if candidates else 0.0)
 
-    def summarize_transcript(
-        self, window_text: str, *, previous_overview: str, language: LangCode
-    ) -> Summary:
+    def summarize_transcript(self, window_text: str, *, previous_overview: str, language: LangCode) -> Summary:
         last_line = window_text.splitlines()[-1]
         prefix = f"[{language}]"
         return Summary(
