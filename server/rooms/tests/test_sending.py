@@ -38,6 +38,10 @@ def test_senders_can_share_client_id(room, owner, member):
     [
         ("pl", "No dobra", "pl"),
         ("pl", "OK 👍 12:30 !!!", "pl"),
+        ("nl", "haha haha haha", "nl"),
+        ("nl", "Tot zo Nguyễn", "nl"),
+        ("nl", "Ik ben morgen in Łódź", "nl"),
+        ("nl", "Gdzie jest dworzec?", "pl"),
         ("nl", "https://example.com/where-is-the-station", "nl"),
         ("nl", "Dzisiaj wieczorem przyjadę trochę później.", "pl"),
         ("nl", "駅はどこですか？", "ja"),

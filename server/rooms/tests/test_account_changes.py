@@ -1,0 +1,94 @@
+from unittest.mock import Mock
+
+import pytest
+from channels.db import database_sync_to_async
+
+from accounts.tasks import erase_account
+from engine.interface import Translation
+from rooms.consumers import CLOSE_CODE_NOT_AUTHENTICATED
+from rooms.models import MessageTranslation
+from rooms.tests.factories import MessageFactory
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+
+@pytest.fixture
+def delayed_erasure(monkeypatch):
+    monkeypatch.setattr(erase_account, "apply_async", Mock())
+
+
+def test_page_is_translated_into_new_home_language(member_client, room, send_text):
+    send_text("Goedemorgen")
+
+    member_client.patch("/profile", {"homeLanguage": "de"})
+
+    [message] = member_client.get(f"/rooms/{room.id}/messages").json()["messages"]
+    assert message["translations"] == {"de": "[de] Goedemorgen"}
+
+
+async def test_open_socket_follows_new_home_language(open_socket, member_client, member, send_text):
+    socket = await open_socket(member)
+    await database_sync_to_async(member_client.patch)("/profile", {"homeLanguage": "de"})
+
+    await database_sync_to_async(send_text)("Goedemorgen")
+
+    assert (await socket.receive_pushes())[-1]["message"]["translations"] == {"de": "[de] Goedemorgen"}
+
+
+async def test_account_deletion_closes_socket_at_once(open_socket, member_client, member, delayed_erasure):
+    socket = await open_socket(member)
+
+    await database_sync_to_async(member_client.delete)("/profile")
+
+    assert await socket.receive_close_code() == CLOSE_CODE_NOT_AUTHENTICATED
+
+
+def test_account_deletion_deletes_owned_room_at_once(owner_client, member_client, delayed_erasure):
+    owner_client.delete("/profile")
+
+    assert member_client.get("/rooms").json() == []
+
+
+def test_account_deletion_ends_membership_at_once(owner_client, member_client, room, delayed_erasure):
+    member_client.delete("/profile")
+
+    assert owner_client.get(f"/rooms/{room.id}").json()["memberCount"] == 1
+
+
+def test_erasure_leaves_tombstone_with_no_sender_or_content(owner_client, member_client, room, member, send_text):
+    send_text("Sekret", member)
+
+    member_client.delete("/profile")
+
+    [message] = owner_client.get(f"/rooms/{room.id}/messages").json()["messages"]
+    assert {name for name, value in message.items() if value} == {"id", "roomId", "sequence", "sourceLang", "sentAt"}
+
+
+def test_erasure_increments_history_version(owner_client, member_client, room, member):
+    MessageFactory(room=room, sender=member)
+
+    member_client.delete("/profile")
+
+    assert owner_client.get(f"/rooms/{room.id}").json()["historyVersion"] == 1
+
+
+def test_tombstone_is_neither_unread_nor_last_message(owner_client, member_client, room, member):
+    own_message = MessageFactory(room=room)
+    MessageFactory(room=room, sender=member)
+
+    member_client.delete("/profile")
+
+    summary = owner_client.get(f"/rooms/{room.id}").json()
+    assert (summary["unreadCount"], summary["lastMessage"]["id"]) == (0, str(own_message.id))
+
+
+def test_erasure_during_translation_leaves_no_translation(member_client, member, send_text, engine):
+    def erase_sender_then_translate(*args, **kwargs):
+        member_client.delete("/profile")
+        return Translation("Geheim")
+
+    engine.translate_text.side_effect = erase_sender_then_translate
+
+    send_text("Sekret", member)
+
+    assert not MessageTranslation.objects.exists()
