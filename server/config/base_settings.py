@@ -2,6 +2,8 @@
 
 from datetime import timedelta
 
+from kombu import Queue
+
 INSTALLED_APPS = [
     "django.contrib.auth",
     "django.contrib.contenttypes",
@@ -61,6 +63,8 @@ SPECTACULAR_SETTINGS = {
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# Chat has its own queue, so that photos and meetings cannot delay it. A worker without --queues consumes both.
+CELERY_TASK_QUEUES = [Queue(name, routing_key=name) for name in ("celery", "rooms")]
 CELERY_TASK_ROUTES = {
     "rooms.tasks.translate_message": {"queue": "rooms"},
     "rooms.tasks.requeue_stale_translations": {"queue": "rooms"},

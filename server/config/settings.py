@@ -16,6 +16,19 @@ DATABASES = build_databases(get_required_variable("DATABASE_URL"))
 MEDIA_ROOT = get_required_variable("MEDIA_ROOT")
 REST_FRAMEWORK = {**REST_FRAMEWORK, "NUM_PROXIES": int(get_required_variable("NUM_PROXIES"))}
 
+MIDDLEWARE = [
+    *MIDDLEWARE,
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+CSRF_COOKIE_SECURE = True
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^health/"]
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+
 CELERY_BROKER_URL = get_required_variable("REDIS_URL")
 CHANNEL_LAYERS = build_redis_channel_layers(CELERY_BROKER_URL)
 

@@ -1,6 +1,10 @@
 from django.urls import include, path
 
+from config.health import check_liveness, check_readiness
+
 urlpatterns = [
+    path("health/live", check_liveness),
+    path("health/ready", check_readiness),
     path("", include("accounts.urls")),
     path("", include("translation.urls")),
     path("", include("rooms.urls")),

@@ -19,7 +19,7 @@ FILES = {"audio": (CLIP_PATH.name, CLIP_PATH.read_bytes(), "audio/mp4")}
 def http_client(user):
     return httpx.AsyncClient(
         transport=httpx.ASGITransport(application),
-        base_url="http://testserver",
+        base_url="https://testserver",
         headers={"Authorization": f"Bearer {issue_token(user)}"},
     )
 
