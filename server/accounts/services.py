@@ -39,7 +39,8 @@ def request_account_deletion(user_id: UUID) -> None:
     account_deletion_requested.send(sender=User, user=user)
     SignInCode.objects.filter(email=user.email).delete()
 
-    # Last, because updating a unique column blocks inserts that reference the row: with receivers' locks, a deadlock.
+    # Updating a unique column blocks inserts that reference this row. Doing so before
+    # the receivers take their locks could deadlock with such an insert.
     user.email = f"{user.id}@deleted.invalid"
     user.deletion_requested_at = timezone.now()
     user.save(update_fields=["email", "deletion_requested_at"])
