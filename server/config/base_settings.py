@@ -63,6 +63,9 @@ SPECTACULAR_SETTINGS = {
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# Requests publish tasks, so a stopped or hung Redis must fail quickly. Periodic tasks requeue the lost work.
+CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 2}
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
 # Chat has its own queue, so that photos and meetings cannot delay it. A worker without --queues consumes both.
 CELERY_TASK_QUEUES = [Queue(name, routing_key=name) for name in ("celery", "rooms")]
 CELERY_TASK_ROUTES = {
