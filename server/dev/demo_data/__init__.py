@@ -3,12 +3,12 @@
 from django.db import transaction
 
 from dev.demo_data.accounts import seed_accounts
-from dev.demo_data.conversations import seed_conversations
 from dev.demo_data.rooms import seed_rooms
+from dev.demo_data.sessions import seed_saved_sessions
 
 
 @transaction.atomic
 def seed_demo_data() -> None:
     users_by_name = seed_accounts()
-    seed_conversations(users_by_name)
+    seed_saved_sessions(users_by_name)
     seed_rooms(users_by_name)
