@@ -3,6 +3,8 @@
 import re
 from collections.abc import Iterable, Iterator
 
+from engine.links import LINK_PATTERN
+
 MAX_SEGMENT_BYTES = 750
 MAX_BATCH_BYTES = 1200
 MAX_BATCH_SEGMENTS = 8
@@ -20,10 +22,15 @@ def count_bytes(text: str) -> int:
 
 
 def split_into_segments(text: str) -> list[str]:
-    """Split `text` into parts of at most MAX_SEGMENT_BYTES whose concatenation equals it."""
+    """Split `text` into parts of at most MAX_SEGMENT_BYTES whose concatenation equals it.
+
+    A longer link stays whole, as a segment of its own that needs no translation.
+    """
     segments = []
     while count_bytes(text) > MAX_SEGMENT_BYTES:
         end_index = find_last_boundary(text.encode()[:MAX_SEGMENT_BYTES].decode(errors="ignore"))
+        if leading_link := LINK_PATTERN.match(text):
+            end_index = max(end_index, leading_link.end())
         segments.append(text[:end_index])
         text = text[end_index:]
     return [*segments, text]

@@ -1,4 +1,6 @@
+from django.db import transaction
 from django.db.models import Func, IntegerField, Model, OuterRef, QuerySet, Subquery
+from django.shortcuts import get_object_or_404
 from django.utils.decorators import method_decorator
 from django.views.decorators.gzip import gzip_page
 from rest_framework import mixins
@@ -38,3 +40,8 @@ class SessionViewSet(mixins.UpdateModelMixin, mixins.DestroyModelMixin, ReadOnly
 
     def get_serializer_class(self) -> type[SessionSerializer]:
         return SessionDetailSerializer if self.action == "retrieve" else SessionSerializer
+
+    @transaction.atomic
+    def perform_destroy(self, instance: Session) -> None:
+        # The row lock keeps a background task from adding content while the cascade runs.
+        get_object_or_404(Session.objects.select_for_update(), id=instance.id).delete()

@@ -92,6 +92,12 @@ def test_restores_only_lost_emoji(translate_text, llm_server, output, expected_t
     assert translate_text("Goed 👍🏽 gedaan ❤️").text == expected_text
 
 
+def test_link_longer_than_one_segment_survives(translate_text):
+    link = "https://example.org/login?token=" + "ab12" * 300
+
+    assert translate_text(f"Zie {link} voor het rooster.").text == f"ZIE {link} VOOR HET ROOSTER."
+
+
 def test_long_text_is_translated_in_parts_and_keeps_line_breaks(translate_text, llm_server):
     text = "\n\n".join(f"Regel {number} van het nieuwe rooster." for number in range(60))
 
