@@ -37,4 +37,4 @@ def build_databases(database_url: str) -> dict[str, dict[str, object]]:
 
 def build_redis_channel_layers(redis_url: str) -> dict[str, dict[str, object]]:
     # The core Redis layer silently drops events under load; the Pub/Sub layer does not.
-    return {"default": {"BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer", "CONFIG": {"hosts": [redis_url]}}}
+    return {"default": {"BACKEND": "config.channel_layer.MulticastRedisChannelLayer", "CONFIG": {"url": redis_url}}}

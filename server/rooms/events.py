@@ -78,19 +78,20 @@ CLIENT_EVENT_SERIALIZERS: dict[str, type[EventSerializer]] = {
     "send": SendEventSerializer,
     "heartbeat": HeartbeatEventSerializer,
 }
-SERVER_EVENT_SERIALIZERS: dict[str, type[EventSerializer]] = {
-    "ack": AckEventSerializer,
-    "error": ErrorEventSerializer,
-    "heartbeat_ack": HeartbeatAckEventSerializer,
-    "message": RoomMessageEventSerializer,
-    "room_changed": RoomChangedEventSerializer,
-    "member_removed": MemberRemovedEventSerializer,
-    "room_deleted": RoomDeletedEventSerializer,
+# Shared instances, because constructing a serializer costs more than encoding an event with it.
+SERVER_EVENT_SERIALIZERS: dict[str, EventSerializer] = {
+    "ack": AckEventSerializer(),
+    "error": ErrorEventSerializer(),
+    "heartbeat_ack": HeartbeatAckEventSerializer(),
+    "message": RoomMessageEventSerializer(),
+    "room_changed": RoomChangedEventSerializer(),
+    "member_removed": MemberRemovedEventSerializer(),
+    "room_deleted": RoomDeletedEventSerializer(),
 }
 
 
 def encode_event(event_type: str, **fields: object) -> str:
-    return json.dumps(SERVER_EVENT_SERIALIZERS[event_type]({"type": event_type, **fields}).data)
+    return json.dumps(SERVER_EVENT_SERIALIZERS[event_type].to_representation({"type": event_type, **fields}))
 
 
 def decode_event(frame: str) -> dict[str, object]:

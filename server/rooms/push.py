@@ -1,14 +1,13 @@
 """Sends events to users' sockets after the current transaction commits. Any push can be lost."""
 
 from collections.abc import Iterable, Mapping
-from typing import TypedDict
+from typing import TypedDict, cast
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
-from channels import DEFAULT_CHANNEL_LAYER
-from channels.layers import channel_layers
+from channels.layers import get_channel_layer
 from django.db import transaction
 
+from config.channel_layer import MulticastRedisChannelLayer
 from rooms.events import encode_event
 from rooms.localized_messages import LocalizedMessage
 from rooms.models import Room
@@ -59,10 +58,5 @@ def push_tokens_revoked(user_id: UUID, token_ids: list[UUID]) -> None:
 
 def push_on_commit(push: Mapping[str, object], user_ids: Iterable[UUID]) -> None:
     groups = [get_user_group(user_id) for user_id in user_ids]
-    transaction.on_commit(lambda: async_to_sync(send_to_groups)(push, groups), robust=True)
-
-
-async def send_to_groups(push: Mapping[str, object], groups: list[str]) -> None:
-    channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
-    for group in groups:
-        await channel_layer.group_send(group, dict(push))
+    channel_layer = cast(MulticastRedisChannelLayer, get_channel_layer())
+    transaction.on_commit(lambda: channel_layer.send_to_groups(groups, push), robust=True)

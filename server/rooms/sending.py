@@ -8,7 +8,7 @@ from accounts.models import User
 from accounts.rate_limits import RateLimit, enforce_rate_limit
 from engine.languages import LangCode
 from rooms.errors import NotAMemberError
-from rooms.localized_messages import LocalizedMessage, localize_messages
+from rooms.localized_messages import LocalizedMessage, localize_messages, localize_original
 from rooms.models import MessageTranslation, TranslationStatus
 from rooms.push import push_message
 from rooms.services import lock_room
@@ -29,16 +29,16 @@ def send_message(*, room_id: UUID, sender: User, client_id: str, text: str) -> L
         if sender.id not in language_by_member_id:
             raise NotAMemberError(room_id)
 
-        stored_message = room.messages.filter(sender=sender, client_id=client_id)
-        if stored_message.exists():
-            return localize_messages(stored_message, sender.home_language)[0]
+        duplicates = room.messages.filter(sender=sender, client_id=client_id)
+        if duplicates.exists():
+            return localize_messages(duplicates, sender.home_language)[0]
 
         room.last_sequence += 1
         room.save(update_fields=["last_sequence"])
-        room.messages.create(
+        message = room.messages.create(
             sequence=room.last_sequence, sender=sender, client_id=client_id, text=text, source_lang=source_lang
         )
-        original = localize_messages(stored_message, source_lang)[0]
+        original = localize_original(message)
         deliver_message(original, language_by_member_id)
     return original if source_lang == sender.home_language else mark_pending(original)
 

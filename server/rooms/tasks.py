@@ -1,5 +1,6 @@
 import logging
 from collections.abc import Iterable
+from dataclasses import replace
 from datetime import timedelta
 from uuid import UUID
 
@@ -9,10 +10,10 @@ from django.db.models.functions import Now
 
 from config.database import release_database_connection
 from engine.errors import EngineUnavailableError, InvalidModelOutputError
-from engine.interface import BACKGROUND_TIMEOUT_SECONDS, Translation
+from engine.interface import BACKGROUND_TIMEOUT_SECONDS
 from engine.languages import LangCode
 from engine.loader import get_engine
-from rooms.localized_messages import localize_messages
+from rooms.localized_messages import LocalizedMessage, localize_original
 from rooms.models import Membership, Message, MessageTranslation, Room, RoomState, TranslationStatus
 from rooms.push import push_message
 
@@ -41,39 +42,45 @@ def translate_message(message_id: UUID, language: str) -> None:
     is_claimed = pending_translation.filter(claimable_at__lte=Now()).update(claimable_at=Now() + CLAIM_DURATION)
     if not is_claimed:
         return
+    original = localize_original(Message.objects.select_related("sender").get(id=message_id))
     try:
-        result = translate_with_context(Message.objects.get(id=message_id), LangCode(language))
+        message = translate_with_context(replace(original, language=language))
     except EngineUnavailableError as error:
         logger.warning("translation of message_id=%s into %s stays pending: %s", message_id, language, error)
         pending_translation.update(claimable_at=Now())
         return
-    except InvalidModelOutputError as error:
-        logger.warning("translation of message_id=%s into %s failed: %s", message_id, language, error)
-        pending_translation.update(status=TranslationStatus.FAILED)
-    else:
-        pending_translation.update(status=TranslationStatus.TRANSLATED, text=result.text, idiom_note=result.idiom_note)
-    push_to_readers(message_id, language)
 
-
-def translate_with_context(message: Message, target_lang: LangCode) -> Translation:
-    context_range = (message.sequence - CONTEXT_MESSAGE_COUNT, message.sequence - 1)
-    earlier_messages = Message.objects.filter(room_id=message.room_id, sequence__range=context_range).exclude(text="")
-    context = list(earlier_messages.order_by("sequence").values_list("text", flat=True))
-    release_database_connection()
-    return get_engine().translate_text(
-        message.text,
-        source_lang=LangCode(message.source_lang),
-        target_lang=target_lang,
-        context=context,
-        timeout_seconds=BACKGROUND_TIMEOUT_SECONDS,
+    # The row is gone if the message was erased during the engine call. The readers can have changed too.
+    is_stored = pending_translation.update(
+        status=message.translation_status, text=message.translated_text, idiom_note=message.idiom_note
     )
-
-
-def push_to_readers(message_id: UUID, language: str) -> None:
-    """Read the message and its readers again, because both can change during the engine call."""
-    for message in localize_messages(Message.objects.filter(id=message_id), language):
+    if is_stored:
         readers = Membership.objects.filter(room_id=message.room_id, language=language)
         push_message(message, readers.values_list("user_id", flat=True))
+
+
+def translate_with_context(message: LocalizedMessage) -> LocalizedMessage:
+    context_range = (message.sequence - CONTEXT_MESSAGE_COUNT, message.sequence - 1)
+    earlier_messages = Message.objects.filter(room_id=message.room_id, sequence__range=context_range)
+    context = list(earlier_messages.order_by("sequence").values_list("text", flat=True))
+    release_database_connection()
+    try:
+        result = get_engine().translate_text(
+            message.text,
+            source_lang=LangCode(message.source_lang),
+            target_lang=LangCode(message.language),
+            context=context,
+            timeout_seconds=BACKGROUND_TIMEOUT_SECONDS,
+        )
+    except InvalidModelOutputError as error:
+        logger.warning("translation of message_id=%s into %s failed: %s", message.id, message.language, error)
+        return replace(message, translation_status=TranslationStatus.FAILED)
+    return replace(
+        message,
+        translation_status=TranslationStatus.TRANSLATED,
+        translated_text=result.text,
+        idiom_note=result.idiom_note,
+    )
 
 
 @shared_task
