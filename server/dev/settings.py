@@ -1,5 +1,7 @@
 """Settings for `npm run dev`. A real service replaces its stand-in when its address is set."""
 
+import shutil
+
 from config.environment import (
     build_redis_channel_layers,
     env,
@@ -25,3 +27,5 @@ if env.str("LLM_BASE_URL", default="") or env.str("SPEECH_BASE_URL", default="")
     LLM_MODEL = get_required_variable("LLM_MODEL")
     SPEECH_BASE_URL = get_required_variable("SPEECH_BASE_URL")
     SPEECH_MODEL = get_required_variable("SPEECH_MODEL")
+elif shutil.which("tesseract"):
+    TRANSLATION_ENGINE = "dev.real_ocr_engine.FakeEngineWithRealOcr"

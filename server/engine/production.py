@@ -17,6 +17,7 @@ from engine.interface import (
 from engine.languages import LangCode
 from engine.llm import LanguageModel
 from engine.model_server import create_client
+from engine.ocr.pipeline import run_ocr
 from engine.ocr.results import OcrResult
 from engine.speech import SpeechModel
 from engine.summarizer import summarize_window
@@ -71,7 +72,7 @@ class ProductionEngine(TranslationEngine):
         return summarize_window(self._language_model, window_text, previous_overview, language)
 
     def run_ocr(self, image: Image, language: LangCode | None) -> OcrResult:
-        raise NotImplementedError
+        return run_ocr(image, language)
 
 
 def create_production_engine() -> ProductionEngine:
