@@ -1,0 +1,21 @@
+import * as SecureStore from "expo-secure-store";
+import * as Speech from "expo-speech";
+import { AccessibilityInfo, Appearance, Linking, Share } from "react-native";
+import { deviceFileStorage } from "./fileStorage";
+import type { DeviceServices } from "./services";
+
+export const deviceServices: DeviceServices = {
+  tokenStorage: SecureStore,
+  files: deviceFileStorage,
+  speech: Speech,
+  screenReader: {
+    isEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+    announceText: (text) => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
+    focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, "focus"),
+  },
+  system: {
+    openSettings: () => Linking.openSettings(),
+    shareText: (text) => Share.share({ message: text }),
+    setAppearance: (appearance) => Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
+  },
+};

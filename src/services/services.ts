@@ -1,0 +1,40 @@
+import type * as SecureStore from "expo-secure-store";
+import type { SpeechOptions, Voice } from "expo-speech";
+import type { View } from "react-native";
+import type { FileStorage } from "./fileStorage";
+
+export type AppearancePreference = "system" | "light" | "dark";
+
+/** What only a phone provides. The entry point passes an implementation to `startApp`. */
+export type DeviceServices = {
+  tokenStorage: Pick<typeof SecureStore, "getItemAsync" | "setItemAsync" | "deleteItemAsync">;
+  files: FileStorage;
+  speech: {
+    speak: (text: string, options: SpeechOptions) => void;
+    stop: () => Promise<void>;
+    getAvailableVoicesAsync: () => Promise<Voice[]>;
+  };
+  screenReader: {
+    isEnabled: () => Promise<boolean>;
+    announceText: (text: string) => void;
+    focusView: (view: View) => void;
+  };
+  system: {
+    openSettings: () => Promise<void>;
+    shareText: (text: string) => Promise<unknown>;
+    setAppearance: (appearance: AppearancePreference) => void;
+  };
+};
+
+export type Services = DeviceServices & { apiUrl: string };
+
+let currentServices: Services | undefined;
+
+export function setServices(services: Services): void {
+  currentServices = services;
+}
+
+export function getServices(): Services {
+  if (!currentServices) throw new Error("getServices was called before setServices");
+  return currentServices;
+}
