@@ -1,0 +1,56 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fakeDevice } from "../../test/fakeDevice";
+import { fakeMicrophone } from "../../test/fakeExpoAudio";
+import { mockTranslation, recordSpeech, startRecording } from "../../test/interactions";
+import { renderSignedInApp } from "../../test/renderApp";
+import { getTranslator } from "../i18n/i18n";
+import { useLanguagePairs } from "../translation/languagePairs";
+
+const translateToVietnamese = getTranslator("vi");
+const SPEAK_VIETNAMESE = translateToVietnamese("conversation.speakOwnLanguage");
+
+beforeEach(() => useLanguagePairs.setState({ conversation: { A: "en", B: "vi" } }));
+
+it("translates the second speaker into the first speaker's language", async () => {
+  const requests = mockTranslation({ speaker: "B" });
+  await renderSignedInApp("/conversation");
+
+  await recordSpeech(SPEAK_VIETNAMESE);
+
+  await waitFor(() => expect(fakeDevice.spokenTexts).toHaveLength(1));
+  expect(requests).toMatchObject([{ speaker: "B", sourceLang: "vi", targetLang: "en" }]);
+});
+
+it("sends every turn in one session", async () => {
+  const firstRequests = mockTranslation({ speaker: "A" });
+  await renderSignedInApp("/conversation");
+  await recordSpeech("Speak English");
+  await screen.findByText("YOU SAID");
+  const secondRequests = mockTranslation({ speaker: "B" });
+
+  await recordSpeech(SPEAK_VIETNAMESE);
+
+  await waitFor(() => expect(fakeDevice.spokenTexts).toHaveLength(2));
+  expect(secondRequests[0].sessionId).toBe(firstRequests[0].sessionId);
+});
+
+it("disables the other talk button during a recording", async () => {
+  await renderSignedInApp("/conversation");
+
+  await startRecording("Speak English");
+
+  expect(screen.getByRole("button", { name: SPEAK_VIETNAMESE })).toBeDisabled();
+});
+
+it("takes typed text when the microphone is denied", async () => {
+  fakeMicrophone.permission = "denied";
+  const requests = mockTranslation({ speaker: "A" });
+  await renderSignedInApp("/conversation");
+
+  fireEvent.press(await screen.findByRole("button", { name: "Type in English" }));
+  fireEvent.changeText(screen.getByLabelText("Text to translate"), "Is this seat free?");
+  fireEvent.press(screen.getByRole("button", { name: "Translate" }));
+
+  await screen.findByText("YOU SAID");
+  expect(requests).toMatchObject([{ speaker: "A", text: "Is this seat free?" }]);
+});
