@@ -1,0 +1,16 @@
+import { useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useAccount } from "../api/account";
+import { PROFILE_QUERY_OPTIONS } from "../api/profile";
+import { AppStack } from "./AppStack";
+
+export function SignedInLayout(): ReactNode {
+  const isSignedIn = useAccount((account) => account.profile !== null);
+  return isSignedIn ? <SignedInStack /> : null;
+}
+
+/** Holds the work that runs on every signed-in screen. */
+function SignedInStack(): ReactNode {
+  useQuery({ ...PROFILE_QUERY_OPTIONS, notifyOnChangeProps: [] });
+  return <AppStack />;
+}

@@ -1,0 +1,19 @@
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import type { ReactNode } from "react";
+import { watchConnectivity } from "../api/connectivity";
+import { type Services, setServices } from "../services/services";
+import { watchStoredState } from "./storedState";
+
+export function startApp(services: Services): void {
+  setServices(services);
+  watchConnectivity();
+  watchStoredState();
+  void preventAutoHideAsync();
+  registerRootComponent(App);
+}
+
+function App(): ReactNode {
+  return <ExpoRoot context={require.context("../../app")} />;
+}

@@ -1,0 +1,43 @@
+/** Loads what the device has stored, and deletes the account's part of it on sign-out. */
+import { persistQueryClientRestore, persistQueryClientSubscribe } from "@tanstack/react-query-persist-client";
+import { loadAccount, useAccount } from "../api/account";
+import { queryClient, queryPersistence } from "../api/queryClient";
+import { getDeviceLanguage, setInterfaceLanguage } from "../i18n/i18n";
+import { getServices } from "../services/services";
+import type { PersistedStore } from "../storage/createPersistedStore";
+import { usePreferences } from "../storage/preferences";
+import { useLanguagePairs } from "../translation/languagePairs";
+
+const ACCOUNT_STORES: Pick<PersistedStore<object>, "loadState" | "resetState">[] = [useLanguagePairs];
+
+export async function loadStoredState(): Promise<void> {
+  // One unreadable entry must not keep the app from starting.
+  await Promise.allSettled([
+    loadAccount(),
+    persistQueryClientRestore(queryPersistence),
+    usePreferences.loadState(),
+    ...ACCOUNT_STORES.map((store) => store.loadState()),
+  ]);
+  applyInterfaceLanguage();
+  // Finishes a sign-out during which the app was killed.
+  if (!useAccount.getState().profile) await deleteAccountData();
+}
+
+export function watchStoredState(): void {
+  persistQueryClientSubscribe(queryPersistence);
+  usePreferences.subscribe(({ appearance }) => getServices().system.setAppearance(appearance));
+  useAccount.subscribe(({ profile }, previousAccount) => {
+    applyInterfaceLanguage();
+    if (previousAccount.profile && !profile) void deleteAccountData();
+  });
+}
+
+function applyInterfaceLanguage(): void {
+  setInterfaceLanguage(useAccount.getState().profile?.homeLanguage ?? getDeviceLanguage());
+}
+
+async function deleteAccountData(): Promise<void> {
+  queryClient.clear();
+  ACCOUNT_STORES.forEach((store) => store.resetState());
+  await Promise.all([queryPersistence.persister.removeClient(), getServices().files.deleteDirectory("")]);
+}
