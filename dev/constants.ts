@@ -1,0 +1,5 @@
+export const API_PORT = 8000;
+export const BUNDLER_PORT = 8081;
+
+/** The browser tests store their own server's address under this localStorage key. */
+export const API_URL_STORAGE_KEY = "dev.apiUrl";

@@ -1,0 +1,2 @@
+/** Lets the Expo CLI run without a network or an Expo account. */
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
