@@ -1,0 +1,41 @@
+import { test as base } from "@playwright/test";
+import type { TFunction } from "i18next";
+import type { LangCode } from "../../src/api/types";
+import { collectOutput } from "./deviceOutput";
+import { expectNoAxeViolations, expectNoSmallTargets } from "./screenChecks";
+import { createTranslator } from "./translator";
+
+export { expect } from "@playwright/test";
+
+export type Options = { language: LangCode };
+
+type Fixtures = {
+  t: TFunction;
+  speech: string[];
+  announcements: string[];
+  /** Saves a screenshot of the current state, and fails on an axe violation or a small touch target. */
+  checkScreen: (name: string) => Promise<void>;
+};
+
+const ANIMATION_DURATION_MS = 600;
+
+export const test = base.extend<Options & Fixtures>({
+  language: ["en", { option: true }],
+  locale: ({ language }, provide) => provide(language),
+  t: ({ language }, provide) => provide(createTranslator(language)),
+  speech: ({ page }, provide) => provide(collectOutput(page, "speech")),
+  announcements: ({ page }, provide) => provide(collectOutput(page, "announcement")),
+  page: async ({ page }, provide) => {
+    const uncaughtErrors: Error[] = [];
+    page.on("pageerror", (error) => uncaughtErrors.push(error));
+    await provide(page);
+    base.expect(uncaughtErrors).toEqual([]);
+  },
+  checkScreen: ({ page }, provide, { project }) =>
+    provide(async (name) => {
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
+      await expectNoAxeViolations(page);
+      await expectNoSmallTargets(page);
+    }),
+});

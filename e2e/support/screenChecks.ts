@@ -1,0 +1,33 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+import { MIN_TARGET_SIZE } from "../../src/ui/theme";
+
+const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+/** Rules about the HTML document and the Tab key, neither of which a phone app has. */
+const BROWSER_ONLY_RULES = ["document-title", "scrollable-region-focusable", "aria-hidden-focus"];
+const TARGET_SELECTOR =
+  "button, input, select, textarea, [role=button], [role=link], [role=switch], [role=tab], [role=slider]";
+
+export async function expectNoAxeViolations(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(WCAG_TAGS)
+    .disableRules(BROWSER_ONLY_RULES)
+    .setLegacyMode()
+    .analyze();
+  const findings = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+  // A `Select` lays an invisible picker over its visible label.
+  expect.soft(findings.filter((finding) => !finding.startsWith("color-contrast: <select"))).toEqual([]);
+}
+
+export async function expectNoSmallTargets(page: Page): Promise<void> {
+  const targets = await page
+    .locator(TARGET_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll((elements: HTMLElement[]) =>
+      elements.map((element) => ({
+        name: element.ariaLabel ?? element.textContent,
+        size: Math.min(element.offsetWidth, element.offsetHeight),
+      })),
+    );
+  expect.soft(targets.filter((target) => target.size < MIN_TARGET_SIZE)).toEqual([]);
+}

@@ -1,0 +1,41 @@
+/** Replaces expo-audio in Jest. Tests set `fakeMicrophone.permission` and read the rest. */
+type PermissionStatus = "granted" | "denied" | "undetermined";
+type FakeMicrophone = { permission: PermissionStatus; isOpen: boolean; decibels: number; clipCount: number };
+
+const INITIAL_MICROPHONE: FakeMicrophone = { permission: "granted", isOpen: false, decibels: -20, clipCount: 0 };
+
+export const fakeMicrophone = { ...INITIAL_MICROPHONE };
+
+export function resetFakeMicrophone(): void {
+  Object.assign(fakeMicrophone, INITIAL_MICROPHONE);
+}
+
+export const fakeRecorder = {
+  get uri(): string {
+    return `file:///clip-${fakeMicrophone.clipCount}.m4a`;
+  },
+  prepareToRecordAsync: jest.fn(async () => {
+    fakeMicrophone.clipCount += 1;
+    fakeMicrophone.isOpen = true;
+  }),
+  record: jest.fn(),
+  getStatus: jest.fn(() => ({ metering: fakeMicrophone.decibels })),
+  stop: jest.fn(async () => {
+    fakeMicrophone.isOpen = false;
+  }),
+};
+
+export const RecordingPresets = { HIGH_QUALITY: {} };
+export const useAudioRecorder = jest.fn(() => fakeRecorder);
+export const setAudioModeAsync = jest.fn(async () => {});
+
+export const getRecordingPermissionsAsync = jest.fn(async () => ({
+  status: fakeMicrophone.permission,
+  granted: fakeMicrophone.permission === "granted",
+  canAskAgain: fakeMicrophone.permission !== "denied",
+}));
+
+export const requestRecordingPermissionsAsync = jest.fn(() => {
+  if (fakeMicrophone.permission === "undetermined") fakeMicrophone.permission = "granted";
+  return getRecordingPermissionsAsync();
+});
