@@ -4,6 +4,8 @@ from datetime import timedelta
 
 from kombu import Queue
 
+from config.environment import REDIS_OPTIONS
+
 INSTALLED_APPS = [
     "django.contrib.auth",
     "django.contrib.contenttypes",
@@ -66,6 +68,10 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 # Requests publish tasks, so a stopped or hung Redis must fail quickly. Periodic tasks requeue the lost work.
 CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
+# A request does not wait for an unreachable broker, because periodic tasks repeat whatever was not enqueued.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, **REDIS_OPTIONS}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # Chat has its own queue, so that photos and meetings cannot delay it. A worker without --queues consumes both.
 CELERY_TASK_QUEUES = [Queue(name, routing_key=name) for name in ("celery", "rooms")]
 CELERY_TASK_ROUTES = {

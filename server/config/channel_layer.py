@@ -3,9 +3,9 @@ from collections.abc import Mapping
 from channels_redis.pubsub import RedisPubSubChannelLayer
 from redis import Redis
 
+from config.environment import REDIS_OPTIONS
+
 KEY_PREFIX = "tolka"
-REDIS_TIMEOUT_SECONDS = 2
-REDIS_OPTIONS = {"socket_timeout": REDIS_TIMEOUT_SECONDS, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS}
 
 
 class MulticastRedisChannelLayer(RedisPubSubChannelLayer):

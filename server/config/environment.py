@@ -9,6 +9,8 @@ from django.core.exceptions import ImproperlyConfigured
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 DATABASE_POOL_SIZE = 10
 DATABASE_TIMEOUT_SECONDS = 5
+REDIS_TIMEOUT_SECONDS = 2
+REDIS_OPTIONS = {"socket_timeout": REDIS_TIMEOUT_SECONDS, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS}
 
 env = environ.Env()
 
@@ -30,7 +32,13 @@ def get_rate_limit_overrides() -> dict[str, int]:
 
 def build_databases(database_url: str) -> dict[str, dict[str, object]]:
     database = env.db_url_config(database_url)
-    pool = {"min_size": 1, "max_size": DATABASE_POOL_SIZE, "timeout": DATABASE_TIMEOUT_SECONDS}
+    pool = {
+        "min_size": 1,
+        "max_size": DATABASE_POOL_SIZE,
+        "timeout": DATABASE_TIMEOUT_SECONDS,
+        # Bounds the pool's exponential backoff, which otherwise makes an outage last up to twice as long.
+        "reconnect_timeout": DATABASE_TIMEOUT_SECONDS,
+    }
     options = {"pool": pool, "connect_timeout": DATABASE_TIMEOUT_SECONDS, **database.get("OPTIONS", {})}
     return {"default": {**database, "CONN_HEALTH_CHECKS": True, "OPTIONS": options}}
 
