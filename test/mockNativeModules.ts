@@ -5,6 +5,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("expo-audio", () => jest.requireActual("./fakeExpoAudio"));
+jest.mock("expo-camera", () => jest.requireActual("./fakeExpoCamera"));
+jest.mock("expo-image-manipulator", () => jest.requireActual("./fakeExpoImageManipulator"));
 jest.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock("expo-font", () => ({ loadAsync: async () => {} }));
 jest.mock("expo-haptics", () => ({

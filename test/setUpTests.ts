@@ -11,6 +11,7 @@ import { usePreferences } from "../src/storage/preferences";
 import { hideToast } from "../src/ui/toast";
 import { fakeServices, resetFakeDevice } from "./fakeDevice";
 import { resetFakeMicrophone } from "./fakeExpoAudio";
+import { resetFakeCamera } from "./fakeExpoCamera";
 import { API_URL, mockServer } from "./mockServer";
 
 configure({ asyncUtilTimeout: 8000 });
@@ -40,4 +41,5 @@ afterEach(async () => {
   mockServer.resetHandlers();
   resetFakeDevice();
   resetFakeMicrophone();
+  resetFakeCamera();
 });
