@@ -35,7 +35,7 @@ function startProcesses(): void {
     { name: "app", command: `expo start --dev-client --port ${BUNDLER_PORT}`, cwd: "dev", env: EXPO_ENVIRONMENT },
     {
       name: "server",
-      command: `${POETRY_RUN} uvicorn dev.asgi:application --host 0.0.0.0 --port ${API_PORT} --reload --no-access-log`,
+      command: `${POETRY_RUN} uvicorn dev.asgi:application --host 0.0.0.0 --port ${API_PORT} --reload --lifespan off --log-level warning`,
     },
   ];
   if (process.env.REDIS_URL) commands.push({ name: "worker", command: `${POETRY_RUN} celery -A config worker --beat` });
