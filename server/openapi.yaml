@@ -794,6 +794,155 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /scans:
+    post:
+      operationId: scans_create
+      description: Store a photo, then recognize and translate its text in the background.
+      tags:
+      - scans
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ScanUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoScan'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /scans/{id}:
+    get:
+      operationId: scans_retrieve
+      description: Return the results so far. Poll while `status` is `recognizing`
+        or `translating`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoScan'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /scans/{id}/image:
+    get:
+      operationId: scans_image_retrieve
+      description: Return the upright image, to which the boxes refer.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /scans/{id}/language:
+    post:
+      operationId: scans_language_create
+      description: Name or correct the photo's language, and process the photo again.
+        Idempotent.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScanLanguageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoScan'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /scans/{id}/retry:
+    post:
+      operationId: scans_retry_create
+      description: Continue a failed scan from its first untranslated block. Any other
+        scan is left unchanged.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoScan'
+          description: ''
+        default:
+          description: The request failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /sessions:
     get:
       operationId: sessions_list
@@ -1073,6 +1222,9 @@ components:
       - email_domain_not_allowed
       - email_not_sent
       - engine_unavailable
+      - image_too_large
+      - image_unreadable
+      - image_unsupported
       - invalid_code
       - invalid_request
       - listen_limit_reached
@@ -1137,6 +1289,13 @@ components:
           minLength: 1
       required:
       - type
+    ImageEdge:
+      enum:
+      - top
+      - right
+      - bottom
+      - left
+      type: string
     JoinRoomRequest:
       type: object
       properties:
@@ -1501,6 +1660,117 @@ components:
           type: string
           minLength: 1
           maxLength: 60
+    PhotoBlock:
+      type: object
+      description: A heading, paragraph or table row. Its box is in pixels of the
+        upright image, before rotation by `angle`.
+      properties:
+        text:
+          type: string
+        translated:
+          type: string
+          nullable: true
+          description: Null until the block is translated.
+        idiomNote:
+          type: string
+          nullable: true
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        w:
+          type: number
+          format: double
+        h:
+          type: number
+          format: double
+        angle:
+          type: number
+          format: double
+          description: Degrees clockwise about the centre of the box.
+        lineCount:
+          type: integer
+        backgroundColor:
+          type: string
+          description: 'Has the form #rrggbb.'
+      required:
+      - angle
+      - backgroundColor
+      - h
+      - idiomNote
+      - lineCount
+      - text
+      - translated
+      - w
+      - x
+      - y
+    PhotoScan:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ScanStatus'
+        errorCode:
+          allOf:
+          - $ref: '#/components/schemas/ErrorCode'
+          nullable: true
+          description: The cause when `status` is `failed`.
+        sourceLang:
+          allOf:
+          - $ref: '#/components/schemas/LangCode'
+          nullable: true
+        targetLang:
+          $ref: '#/components/schemas/LangCode'
+        candidateLangs:
+          type: array
+          items:
+            $ref: '#/components/schemas/LangCode'
+        imageUri:
+          type: string
+          readOnly: true
+          description: The API path of the upright image.
+        imageWidth:
+          type: integer
+        imageHeight:
+          type: integer
+        rotationDegrees:
+          type: integer
+          description: The clockwise rotation from the uploaded image to the upright
+            image.
+        isDark:
+          type: boolean
+        cutOffEdges:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImageEdge'
+          description: The edges of the uploaded image that cut off text.
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/PhotoBlock'
+          description: In reading order.
+      required:
+      - blocks
+      - candidateLangs
+      - cutOffEdges
+      - errorCode
+      - id
+      - imageHeight
+      - imageUri
+      - imageWidth
+      - isDark
+      - rotationDegrees
+      - sessionId
+      - sourceLang
+      - status
+      - targetLang
     Profile:
       type: object
       properties:
@@ -1676,6 +1946,48 @@ components:
       enum:
       - same_language
       type: string
+    ScanLanguageRequest:
+      type: object
+      properties:
+        sourceLang:
+          $ref: '#/components/schemas/LangCode'
+      required:
+      - sourceLang
+    ScanStatus:
+      enum:
+      - recognizing
+      - language_uncertain
+      - translating
+      - completed
+      - no_text
+      - failed
+      type: string
+    ScanUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client. A repeated id returns the first scan.
+        sessionId:
+          type: string
+          format: uuid
+          description: Chosen by the client. Pages can share it.
+        sourceLang:
+          allOf:
+          - $ref: '#/components/schemas/LangCode'
+          description: Omit it to detect the language.
+        targetLang:
+          $ref: '#/components/schemas/LangCode'
+        image:
+          type: string
+          format: binary
+          description: JPEG, PNG or WebP, of at most 25 megapixels.
+      required:
+      - id
+      - image
+      - sessionId
+      - targetLang
     SendEventRequest:
       type: object
       description: Answered by `ack` or `error`. Sending the same `clientId` again
@@ -1762,12 +2074,16 @@ components:
         utteranceCount:
           type: integer
           readOnly: true
+        pageCount:
+          type: integer
+          readOnly: true
       required:
       - durationMs
       - endedAt
       - id
       - langA
       - langB
+      - pageCount
       - startedAt
       - title
       - type
@@ -1816,6 +2132,9 @@ components:
         utteranceCount:
           type: integer
           readOnly: true
+        pageCount:
+          type: integer
+          readOnly: true
         summary:
           type: string
           readOnly: true
@@ -1838,6 +2157,12 @@ components:
           items:
             $ref: '#/components/schemas/SummaryChunk'
           readOnly: true
+        scans:
+          type: array
+          items:
+            $ref: '#/components/schemas/PhotoScan'
+          readOnly: true
+          description: The pages of a Photo session.
       required:
       - durationMs
       - endedAt
@@ -1845,6 +2170,8 @@ components:
       - langA
       - langB
       - listenChunks
+      - pageCount
+      - scans
       - startedAt
       - summary
       - summaryChunks

@@ -55,6 +55,8 @@ SPECTACULAR_SETTINGS = {
         "MemberRole": "rooms.models.MemberRole",
         "TranslationStatus": "rooms.models.TranslationStatus",
         "ListenChunkStatus": "listen.models.ListenChunkStatus",
+        "ImageEdge": "photos.serializers.IMAGE_EDGES",
+        "ScanStatus": "photos.models.ScanStatus",
         "SessionState": "translation.models.SessionState",
         "SessionType": "translation.models.SessionType",
         "TurnSessionType": "translation.serializers.TURN_SESSION_TYPES",
@@ -81,6 +83,11 @@ CELERY_TASK_ROUTES = {
 CELERY_BEAT_SCHEDULE = {
     "requeue-stale-translations": {
         "task": "rooms.tasks.requeue_stale_translations",
+        "schedule": timedelta(seconds=5),
+        "options": {"expires": 5},
+    },
+    "requeue-stale-scans": {
+        "task": "photos.tasks.requeue_stale_scans",
         "schedule": timedelta(seconds=5),
         "options": {"expires": 5},
     },

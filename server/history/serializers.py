@@ -6,6 +6,7 @@ from rest_framework import serializers
 from config.fields import LanguageField, NormalizedTextField
 from listen.models import ListenChunkStatus
 from listen.serializers import ListenChunkSerializer, SummaryChunkSerializer
+from photos.serializers import PhotoScanSerializer
 from translation.models import MAX_TITLE_LENGTH, Session, SessionType
 from translation.serializers import UtteranceSerializer
 
@@ -23,6 +24,7 @@ class SessionSerializer(serializers.Serializer[Session]):
     )
     durationMs = serializers.SerializerMethodField("get_duration_ms")
     utteranceCount = serializers.IntegerField(source="utterance_count", read_only=True)
+    pageCount = serializers.IntegerField(source="page_count", read_only=True)
 
     def get_duration_ms(self, session: Session) -> int:
         return ((session.ended_at or session.started_at) - session.started_at) // timedelta(milliseconds=1)
@@ -41,6 +43,7 @@ class SessionDetailSerializer(SessionSerializer):
         "get_listen_chunks", help_text="The transcript of a Listen session, with its gaps."
     )
     summaryChunks = SummaryChunkSerializer(source="summary_chunks", many=True, read_only=True)
+    scans = serializers.SerializerMethodField(help_text="The pages of a Photo session.")
 
     @extend_schema_field(UtteranceSerializer(many=True))
     def get_utterances(self, session: Session) -> object:
@@ -52,3 +55,7 @@ class SessionDetailSerializer(SessionSerializer):
     def get_listen_chunks(self, session: Session) -> object:
         chunks = session.listen_chunks.exclude(status=ListenChunkStatus.SILENT).select_related("utterance")
         return serializers.ListSerializer(chunks, child=ListenChunkSerializer()).data
+
+    @extend_schema_field(PhotoScanSerializer(many=True))
+    def get_scans(self, session: Session) -> object:
+        return serializers.ListSerializer(session.scans.prefetch_related("blocks"), child=PhotoScanSerializer()).data

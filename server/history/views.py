@@ -10,6 +10,7 @@ from rest_framework.viewsets import ReadOnlyModelViewSet
 from accounts.authentication import get_request_user
 from history.pagination import SessionPagination
 from history.serializers import SessionDetailSerializer, SessionSerializer
+from photos.models import PhotoScan
 from translation.models import Session, SessionState, Utterance
 
 
@@ -25,6 +26,7 @@ class SessionViewSet(mixins.UpdateModelMixin, mixins.DestroyModelMixin, ReadOnly
 
     queryset = Session.objects.filter(state=SessionState.SAVED).annotate(
         utterance_count=count_session_rows(Utterance.objects.all()),
+        page_count=count_session_rows(PhotoScan.objects.all()),
     )
     pagination_class = SessionPagination
     filter_backends = [SearchFilter]
@@ -33,6 +35,8 @@ class SessionViewSet(mixins.UpdateModelMixin, mixins.DestroyModelMixin, ReadOnly
         "summary__unaccent__icontains",
         "utterances__source_text__unaccent__icontains",
         "utterances__translated_text__unaccent__icontains",
+        "scans__blocks__text__unaccent__icontains",
+        "scans__blocks__translated__unaccent__icontains",
     ]
 
     def get_queryset(self) -> QuerySet[Session]:
