@@ -2,6 +2,7 @@ import { type Voice, VoiceQuality } from "expo-speech";
 import { LANG_CODES } from "../src/i18n/languages";
 import type { FileStorage } from "../src/services/fileStorage";
 import type { DeviceServices } from "../src/services/services";
+import { FakeSocket, resetFakeSocketServer } from "./fakeSocket";
 
 type FakeDevice = {
   secrets: Map<string, string>;
@@ -34,6 +35,7 @@ export const fakeDevice = createFakeDevice();
 
 export function resetFakeDevice(): void {
   Object.assign(fakeDevice, createFakeDevice());
+  resetFakeSocketServer();
 }
 
 const fakeFileStorage: FileStorage = {
@@ -55,6 +57,7 @@ export const fakeServices: DeviceServices = {
     deleteItemAsync: async (key) => void fakeDevice.secrets.delete(key),
   },
   files: fakeFileStorage,
+  createSocketClass: () => FakeSocket,
   speech: {
     getAvailableVoicesAsync: jest.fn(async () => fakeDevice.voices),
     speak: jest.fn((text, options) => {

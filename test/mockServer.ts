@@ -4,7 +4,8 @@ import type { Schemas } from "../src/api/types";
 
 export const API_URL = "http://127.0.0.1:8000";
 
-export const mockServer = setupServer();
+/** Every signed-in screen loads the room list, so it is empty unless a test mocks it. */
+export const mockServer = setupServer(http.get(`${API_URL}/rooms`, () => HttpResponse.json([])));
 
 // axios recognises React Native's FormData by this method, and only then lets the platform set the boundary.
 Object.assign(FormData.prototype, { getParts: () => [] });

@@ -12,6 +12,13 @@ export const browserServices: DeviceServices = {
     deleteItemAsync: async (key) => localStorage.removeItem(key),
   },
   files: browserFileStorage,
+  // A browser cannot set a handshake header, so server/dev/subprotocol_token.py reads the token from the subprotocols.
+  createSocketClass: (token) =>
+    class extends WebSocket {
+      constructor(url: string) {
+        super(url, ["bearer", token]);
+      }
+    },
   speech: browserSpeech,
   screenReader: {
     isEnabled: async () => false,

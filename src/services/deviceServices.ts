@@ -3,10 +3,12 @@ import * as Speech from "expo-speech";
 import { AccessibilityInfo, Appearance, Linking, Share } from "react-native";
 import { deviceFileStorage } from "./fileStorage";
 import type { DeviceServices } from "./services";
+import { createDeviceSocketClass } from "./socketClass";
 
 export const deviceServices: DeviceServices = {
   tokenStorage: SecureStore,
   files: deviceFileStorage,
+  createSocketClass: createDeviceSocketClass,
   speech: Speech,
   screenReader: {
     isEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),

@@ -2,6 +2,7 @@ import type * as SecureStore from "expo-secure-store";
 import type { SpeechOptions, Voice } from "expo-speech";
 import type { View } from "react-native";
 import type { FileStorage } from "./fileStorage";
+import type { SocketClass } from "./socketClass";
 
 export type AppearancePreference = "system" | "light" | "dark";
 
@@ -9,6 +10,8 @@ export type AppearancePreference = "system" | "light" | "dark";
 export type DeviceServices = {
   tokenStorage: Pick<typeof SecureStore, "getItemAsync" | "setItemAsync" | "deleteItemAsync">;
   files: FileStorage;
+  /** Returns a WebSocket class whose handshake carries `token`. */
+  createSocketClass: (token: string) => SocketClass;
   speech: {
     speak: (text: string, options: SpeechOptions) => void;
     stop: () => Promise<void>;

@@ -2,6 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useAccount } from "../api/account";
 import { PROFILE_QUERY_OPTIONS } from "../api/profile";
+import { PendingInviteSheet } from "../rooms/invite/PendingInviteSheet";
+import { useRoomSync } from "../rooms/sync/useRoomSync";
 import { AppStack } from "./AppStack";
 
 export function SignedInLayout(): ReactNode {
@@ -12,5 +14,12 @@ export function SignedInLayout(): ReactNode {
 /** Holds the work that runs on every signed-in screen. */
 function SignedInStack(): ReactNode {
   useQuery({ ...PROFILE_QUERY_OPTIONS, notifyOnChangeProps: [] });
-  return <AppStack />;
+  useRoomSync();
+
+  return (
+    <>
+      <AppStack />
+      <PendingInviteSheet />
+    </>
+  );
 }

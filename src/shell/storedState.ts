@@ -3,12 +3,18 @@ import { persistQueryClientRestore, persistQueryClientSubscribe } from "@tanstac
 import { loadAccount, useAccount } from "../api/account";
 import { queryClient, queryPersistence } from "../api/queryClient";
 import { getDeviceLanguage, setInterfaceLanguage } from "../i18n/i18n";
+import { useDrafts } from "../rooms/sync/drafts";
+import { useOutbox } from "../rooms/sync/outbox";
 import { getServices } from "../services/services";
 import type { PersistedStore } from "../storage/createPersistedStore";
 import { usePreferences } from "../storage/preferences";
 import { useLanguagePairs } from "../translation/languagePairs";
 
-const ACCOUNT_STORES: Pick<PersistedStore<object>, "loadState" | "resetState">[] = [useLanguagePairs];
+const ACCOUNT_STORES: Pick<PersistedStore<object>, "loadState" | "resetState">[] = [
+  useLanguagePairs,
+  useOutbox,
+  useDrafts,
+];
 
 export async function loadStoredState(): Promise<void> {
   // One unreadable entry must not keep the app from starting.
