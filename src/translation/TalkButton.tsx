@@ -4,6 +4,7 @@ import { type ReactNode, useRef, useState } from "react";
 import type { LangCode } from "../api/types";
 import { getTranslator, useInterfaceLanguage } from "../i18n/i18n";
 import { IconButton } from "../ui/IconButton";
+import { type Tone, tones } from "../ui/theme";
 import { useColors } from "../ui/useTheme";
 
 type Props = {
@@ -13,7 +14,7 @@ type Props = {
   onStop: () => void;
   /** Renders the instruction that fits the current state, before the button. */
   renderInstruction?: (instruction: string) => ReactNode;
-  tone?: "primary" | "secondary";
+  tone?: Tone;
   size?: number;
   language?: LangCode;
   disabled?: boolean;
@@ -75,7 +76,7 @@ export function TalkButton(props: Props): ReactNode {
         icon={isRecording && !isHeld ? StopIcon : MicrophoneIcon}
         tone={tone}
         size={size}
-        style={isRecording && { boxShadow: `0 0 0 ${size / 10}px ${colors[tone]}${HALO_ALPHA_HEX}` }}
+        style={isRecording && { boxShadow: `0 0 0 ${size / 10}px ${colors[tones[tone].background]}${HALO_ALPHA_HEX}` }}
       />
     </>
   );
