@@ -9,6 +9,7 @@ import { UsersThreeIcon } from "phosphor-react-native/src/icons/UsersThree";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useTotalUnreadCount } from "../rooms/useRooms";
 import { Button } from "../ui/Button";
 import { Logo } from "../ui/Logo";
 import { Screen } from "../ui/Screen";
@@ -30,6 +31,8 @@ const TILES = [
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const isNarrowLayout = useIsNarrowLayout();
+  const unreadCount = useTotalUnreadCount();
+  const unreadProps = unreadCount > 0 && { unreadCount, description: t("rooms.newMessages", { count: unreadCount }) };
 
   return (
     <Screen header={<HomeHeader />}>
@@ -44,6 +47,7 @@ export function HomeScreen(): ReactNode {
               icon={icon}
               tone={tone}
               isFullWidth={isNarrowLayout}
+              {...(feature === "rooms" && unreadProps)}
             />
           ))}
         </View>
