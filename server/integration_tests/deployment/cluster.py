@@ -28,6 +28,7 @@ class Cluster:
     def __init__(self, directory):
         self.model_server = ModelServer()
         self.mail_server = MailServer()
+        self.media_root = directory / "media"
         self.redis = processes.create_redis_process(directory)
         variables = {
             "DJANGO_SETTINGS_MODULE": "config.settings",
@@ -35,7 +36,7 @@ class Cluster:
             "REDIS_URL": f"redis://{HOST}:{self.redis.port}",
             "LLM_BASE_URL": f"http://{HOST}:{self.model_server.server_port}",
             "EMAIL_URL": f"smtp://{HOST}:{self.mail_server.port}",
-            "MEDIA_ROOT": str(directory / "media"),
+            "MEDIA_ROOT": str(self.media_root),
         }
         self.web_processes = [processes.create_web_process(directory, variables) for _ in range(2)]
         self.worker = processes.create_worker_process(directory, variables)

@@ -22,4 +22,4 @@ class MailServer(Message):
         self.controller.stop()
 
     def handle_message(self, message):
-        self.last_code = re.search(r"\d{6}", message["Subject"])[0]
+        self.last_code = re.search(r"\d{6}", message.get_payload(decode=True).decode())[0]
