@@ -1,23 +1,51 @@
 import { queryOptions } from "@tanstack/react-query";
-import { useAccount } from "./account";
+import { createPersistedStore } from "../storage/createPersistedStore";
+import { getProfile, useAccount } from "./account";
 import { sendRequest } from "./client";
 import { queryClient } from "./queryClient";
 import type { Profile, Schemas } from "./types";
 
-/** Picks up changes made on the account's other devices. */
+type ProfileChanges = Schemas["PatchedProfileRequest"];
+
+/** Changes that apply on this device and that the server has not confirmed. */
+export const useUnsentProfileChanges = createPersistedStore<ProfileChanges>("unsentProfileChanges", {});
+
+/** Delivers unsent changes, and picks up changes made on the account's other devices. */
 export const PROFILE_QUERY_OPTIONS = queryOptions({
   queryKey: ["profile"],
-  queryFn: async ({ signal }) => storeProfile(await sendRequest<Profile>({ url: "/profile", signal })),
+  queryFn: async ({ signal }) => {
+    const hasUnsentChanges = Object.keys(useUnsentProfileChanges.getState()).length > 0;
+    return storeProfile(await (hasUnsentChanges ? sendChanges({}) : sendRequest<Profile>({ url: "/profile", signal })));
+  },
 });
 
-export async function updateProfile(changes: Schemas["PatchedProfileRequest"]): Promise<Profile> {
-  const profile = await sendRequest<Profile>({ method: "PATCH", url: "/profile", data: changes });
+export async function updateProfile(changes: ProfileChanges): Promise<Profile> {
+  const profile = await sendChanges(changes);
   // A refresh that began before the change would bring the old values back.
   await queryClient.cancelQueries(PROFILE_QUERY_OPTIONS);
   return storeProfile(profile);
 }
 
-function storeProfile(profile: Profile): Profile {
+/** Applies `changes` at once, also offline. If the request fails, the next refresh of the profile sends them again. */
+export function updateProfileInBackground(changes: ProfileChanges): void {
+  useUnsentProfileChanges.setState(changes);
+  storeProfile(getProfile());
+  updateProfile({}).catch(() => {});
+}
+
+async function sendChanges(changes: ProfileChanges): Promise<Profile> {
+  const unsentChanges = useUnsentProfileChanges.getState();
+  const profile = await sendRequest<Profile>({
+    method: "PATCH",
+    url: "/profile",
+    data: { ...unsentChanges, ...changes },
+  });
+  if (useUnsentProfileChanges.getState() === unsentChanges) useUnsentProfileChanges.resetState();
+  return profile;
+}
+
+function storeProfile(serverProfile: Profile): Profile {
+  const profile = { ...serverProfile, ...useUnsentProfileChanges.getState() };
   useAccount.setState({ profile });
   return profile;
 }

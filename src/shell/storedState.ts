@@ -1,6 +1,7 @@
 /** Loads what the device has stored, and deletes the account's part of it on sign-out. */
 import { persistQueryClientRestore, persistQueryClientSubscribe } from "@tanstack/react-query-persist-client";
 import { loadAccount, useAccount } from "../api/account";
+import { useUnsentProfileChanges } from "../api/profile";
 import { queryClient, queryPersistence } from "../api/queryClient";
 import { getDeviceLanguage, setInterfaceLanguage } from "../i18n/i18n";
 import { useDrafts } from "../rooms/sync/drafts";
@@ -11,6 +12,7 @@ import { usePreferences } from "../storage/preferences";
 import { useLanguagePairs } from "../translation/languagePairs";
 
 const ACCOUNT_STORES: Pick<PersistedStore<object>, "loadState" | "resetState">[] = [
+  useUnsentProfileChanges,
   useLanguagePairs,
   useOutbox,
   useDrafts,
