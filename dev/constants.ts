@@ -3,3 +3,5 @@ export const BUNDLER_PORT = 8081;
 
 /** The browser tests store their own server's address under this localStorage key. */
 export const API_URL_STORAGE_KEY = "dev.apiUrl";
+
+export const TYPED_UTTERANCE_LABEL = "Type what you would say";

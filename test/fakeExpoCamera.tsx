@@ -42,6 +42,7 @@ export class CameraView extends Component<CameraViewProps> {
 const getCameraPermissionsAsync = jest.fn(async () => ({
   status: fakeCamera.permission,
   granted: fakeCamera.permission === "granted",
+  canAskAgain: fakeCamera.permission !== "denied",
 }));
 
 export const Camera = {

@@ -4,6 +4,7 @@ import { cleanup, configure } from "@testing-library/react-native";
 import { clearAccount } from "../src/api/account";
 import { queryClient } from "../src/api/queryClient";
 import { stopSpeech } from "../src/audio/audioArbiter";
+import { microphoneInput } from "../src/audioMode/microphoneInput";
 import { setInterfaceLanguage } from "../src/i18n/i18n";
 import { setServices } from "../src/services/services";
 import { watchStoredState } from "../src/shell/storedState";
@@ -15,7 +16,7 @@ import { resetFakeCamera } from "./fakeExpoCamera";
 import { API_URL, mockServer } from "./mockServer";
 
 configure({ asyncUtilTimeout: 8000 });
-setServices({ ...fakeServices, apiUrl: API_URL });
+setServices({ ...fakeServices, apiUrl: API_URL, speechInput: microphoneInput });
 setInterfaceLanguage("en");
 watchStoredState();
 

@@ -3,6 +3,7 @@ import type { SpeechOptions, Voice } from "expo-speech";
 import type { View } from "react-native";
 import type { FileStorage } from "./fileStorage";
 import type { SocketClass } from "./socketClass";
+import type { SpeechInput } from "./speechInput";
 
 export type AppearancePreference = "system" | "light" | "dark";
 
@@ -29,7 +30,7 @@ export type DeviceServices = {
   };
 };
 
-export type Services = DeviceServices & { apiUrl: string };
+export type Services = DeviceServices & { apiUrl: string; speechInput: SpeechInput };
 
 let currentServices: Services | undefined;
 
