@@ -1,6 +1,7 @@
 import { type Voice, VoiceQuality } from "expo-speech";
 import { LANG_CODES } from "../src/i18n/languages";
 import type { FileStorage } from "../src/services/fileStorage";
+import type { PcmBuffer } from "../src/services/pcmStream";
 import type { DeviceServices } from "../src/services/services";
 import { FakeSocket, resetFakeSocketServer } from "./fakeSocket";
 
@@ -8,6 +9,8 @@ type FakeDevice = {
   secrets: Map<string, string>;
   files: Map<string, string | Uint8Array>;
   deletedUris: string[];
+  /** Delivers a buffer to the open PCM stream. Null while none is open. */
+  emitPcmBuffer: ((buffer: PcmBuffer) => void) | null;
   voices: Voice[];
   spokenTexts: string[];
   announcements: string[];
@@ -23,6 +26,7 @@ function createFakeDevice(): FakeDevice {
     secrets: new Map(),
     files: new Map(),
     deletedUris: [],
+    emitPcmBuffer: null,
     voices: LANG_CODES.map((language) => buildVoice(language)),
     spokenTexts: [],
     announcements: [],
@@ -57,6 +61,10 @@ export const fakeServices: DeviceServices = {
     deleteItemAsync: async (key) => void fakeDevice.secrets.delete(key),
   },
   files: fakeFileStorage,
+  openPcmStream: jest.fn(async (onBuffer) => {
+    fakeDevice.emitPcmBuffer = onBuffer;
+    return { close: () => void (fakeDevice.emitPcmBuffer = null) };
+  }),
   createSocketClass: () => FakeSocket,
   speech: {
     getAvailableVoicesAsync: jest.fn(async () => fakeDevice.voices),

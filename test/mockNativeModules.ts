@@ -15,6 +15,11 @@ jest.mock("expo-haptics", () => ({
   notificationAsync: jest.fn(async () => {}),
   selectionAsync: jest.fn(async () => {}),
 }));
+jest.mock("expo-keep-awake", () => ({
+  useKeepAwake: jest.fn(),
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock("react-native-reanimated", () => jest.requireMock("react-native-reanimated/mock"));
 // The library's mock, which expo-router's test helpers also install, lacks this hook.
 jest.mock("react-native-reanimated/mock", () => ({

@@ -2,6 +2,7 @@ import { setStringAsync } from "expo-clipboard";
 import type { DeviceServices } from "../../src/services/services";
 import { showToast } from "../../src/ui/toast";
 import { browserFileStorage } from "./browserFileStorage";
+import { openBrowserPcmStream } from "./browserPcmStream";
 import { browserSpeech } from "./browserSpeech";
 
 /** Stand-ins for what a browser lacks. The browser tests read their console lines. */
@@ -12,6 +13,7 @@ export const browserServices: DeviceServices = {
     deleteItemAsync: async (key) => localStorage.removeItem(key),
   },
   files: browserFileStorage,
+  openPcmStream: openBrowserPcmStream,
   // A browser cannot set a handshake header, so server/dev/subprotocol_token.py reads the token from the subprotocols.
   createSocketClass: (token) =>
     class extends WebSocket {

@@ -2,7 +2,7 @@ import { buildProfile } from "../../test/factories";
 import { buildVoice, fakeDevice, fakeServices } from "../../test/fakeDevice";
 import { setAudioModeAsync } from "../../test/fakeExpoAudio";
 import { saveAccount } from "../api/account";
-import { announceText, runWithMicrophone, speakText } from "./audioArbiter";
+import { announceText, MAX_ANNOUNCEMENT_AGE_MS, runWithMicrophone, speakText } from "./audioArbiter";
 import { SPEECH_START_TIMEOUT_MS } from "./synthesizeSpeech";
 
 const CONTENT = { text: "Es regnet stark.", language: "de" };
@@ -67,6 +67,17 @@ it("holds an announcement until the microphone closes", async () => {
 
   expect(countWhileOpen).toBe(0);
   expect(fakeDevice.announcements).toEqual(["New message"]);
+});
+
+it("drops an announcement that expired while the microphone was open", async () => {
+  jest.useFakeTimers();
+
+  await runWithMicrophone(async () => {
+    announceText("New message");
+    jest.advanceTimersByTime(MAX_ANNOUNCEMENT_AGE_MS);
+  });
+
+  expect(fakeDevice.announcements).toEqual([]);
 });
 
 it("leaves the recording mode after a failed capture", async () => {

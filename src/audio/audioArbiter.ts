@@ -6,9 +6,12 @@ import { type SpeechOutcome, synthesizeSpeech } from "./synthesizeSpeech";
 
 export type SpeechContent = { text: string; language: LangCode; idiomNote?: string | null };
 
+/** Longer than a clip. A Listen session holds the microphone for hours, and its backlog would be out of date. */
+export const MAX_ANNOUNCEMENT_AGE_MS = 90_000;
+
 let speechController: AbortController | null = null;
 let microphoneUserCount = 0;
-let pendingAnnouncements: string[] = [];
+let pendingAnnouncements: { text: string; expiresAt: number }[] = [];
 
 /** Speaks `content`, then its idiom note, replacing any current speech. Nothing is spoken into an open microphone. */
 export async function speakText(content: SpeechContent, signal?: AbortSignal): Promise<SpeechOutcome> {
@@ -53,13 +56,20 @@ export async function runWithMicrophone<Result>(capture: () => Promise<Result>):
 
 /** Has the screen reader say `text` politely, once recording and speech have ended. */
 export function announceText(text: string): void {
-  pendingAnnouncements.push(text);
+  pendingAnnouncements.push({ text, expiresAt: Date.now() + MAX_ANNOUNCEMENT_AGE_MS });
   flushAnnouncements();
+}
+
+/** Announces `text` even while the microphone is open. It may be recorded, so use it only for news about the capture. */
+export function announceImmediately(text: string): void {
+  getServices().screenReader.announceText(text);
 }
 
 function flushAnnouncements(): void {
   if (microphoneUserCount > 0 || speechController) return;
-  pendingAnnouncements.forEach((text) => getServices().screenReader.announceText(text));
+  for (const { text, expiresAt } of pendingAnnouncements) {
+    if (Date.now() < expiresAt) announceImmediately(text);
+  }
   pendingAnnouncements = [];
 }
 

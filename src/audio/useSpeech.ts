@@ -41,7 +41,7 @@ export function useSpeech(): Speech {
   return { currentContent, startSpeaking, stopSpeaking };
 }
 
-function reportSpeechFailure(failure: "no_voice" | "failed", language: LangCode): void {
+export function reportSpeechFailure(failure: "no_voice" | "failed", language: LangCode): void {
   void notificationAsync(NotificationFeedbackType.Warning);
   showToast(i18n.t(`speech.${failure}`, { language: i18n.t(`languages.${language}`) }));
 }

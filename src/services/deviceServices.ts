@@ -2,12 +2,14 @@ import * as SecureStore from "expo-secure-store";
 import * as Speech from "expo-speech";
 import { AccessibilityInfo, Appearance, Linking, Share } from "react-native";
 import { deviceFileStorage } from "./fileStorage";
+import { openPcmStream } from "./pcmStream";
 import type { DeviceServices } from "./services";
 import { createDeviceSocketClass } from "./socketClass";
 
 export const deviceServices: DeviceServices = {
   tokenStorage: SecureStore,
   files: deviceFileStorage,
+  openPcmStream,
   createSocketClass: createDeviceSocketClass,
   speech: Speech,
   screenReader: {

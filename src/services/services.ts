@@ -2,6 +2,7 @@ import type * as SecureStore from "expo-secure-store";
 import type { SpeechOptions, Voice } from "expo-speech";
 import type { View } from "react-native";
 import type { FileStorage } from "./fileStorage";
+import type { PcmBuffer, PcmStream } from "./pcmStream";
 import type { SocketClass } from "./socketClass";
 import type { SpeechInput } from "./speechInput";
 
@@ -11,6 +12,7 @@ export type AppearancePreference = "system" | "light" | "dark";
 export type DeviceServices = {
   tokenStorage: Pick<typeof SecureStore, "getItemAsync" | "setItemAsync" | "deleteItemAsync">;
   files: FileStorage;
+  openPcmStream: (onBuffer: (buffer: PcmBuffer) => void) => Promise<PcmStream>;
   /** Returns a WebSocket class whose handshake carries `token`. */
   createSocketClass: (token: string) => SocketClass;
   speech: {

@@ -1,7 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useAccount } from "../api/account";
 import { PROFILE_QUERY_OPTIONS } from "../api/profile";
+import { resumeUploads } from "../listen/uploadQueue";
 import { PendingInviteSheet } from "../rooms/invite/PendingInviteSheet";
 import { useRoomSync } from "../rooms/sync/useRoomSync";
 import { AppStack } from "./AppStack";
@@ -14,6 +15,7 @@ export function SignedInLayout(): ReactNode {
 /** Holds the work that runs on every signed-in screen. */
 function SignedInStack(): ReactNode {
   useQuery({ ...PROFILE_QUERY_OPTIONS, notifyOnChangeProps: [] });
+  useEffect(() => resumeUploads(), []);
   useRoomSync();
 
   return (

@@ -4,6 +4,7 @@ import { loadAccount, useAccount } from "../api/account";
 import { useUnsentProfileChanges } from "../api/profile";
 import { queryClient, queryPersistence } from "../api/queryClient";
 import { getDeviceLanguage, setInterfaceLanguage } from "../i18n/i18n";
+import { listenStorage } from "../listen/listenSession";
 import { useDrafts } from "../rooms/sync/drafts";
 import { useOutbox } from "../rooms/sync/outbox";
 import { getServices } from "../services/services";
@@ -14,6 +15,7 @@ import { useLanguagePairs } from "../translation/languagePairs";
 const ACCOUNT_STORES: Pick<PersistedStore<object>, "loadState" | "resetState">[] = [
   useUnsentProfileChanges,
   useLanguagePairs,
+  listenStorage,
   useOutbox,
   useDrafts,
 ];

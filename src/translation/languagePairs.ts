@@ -6,7 +6,7 @@ export type LanguagePair = { source: SourceLanguage; target: LangCode };
 export type Speaker = "A" | "B";
 export type SpeakerLanguages = Record<Speaker, LangCode>;
 
-type LanguagePairs = { voice?: LanguagePair; photo?: LanguagePair; conversation?: SpeakerLanguages };
+type LanguagePairs = { voice?: LanguagePair; photo?: LanguagePair; conversation?: SpeakerLanguages; listen?: LangCode };
 
 /** The languages that each feature used last. */
 export const useLanguagePairs = createPersistedStore<LanguagePairs>("languagePairs", {});
