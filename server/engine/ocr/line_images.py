@@ -17,6 +17,7 @@ MIN_CURVED_ASPECT_RATIO = 6
 CENTERLINE_DEGREE = 4
 CENTERLINE_STEP_PIXELS = 8
 CENTERLINE_BLUR_PIXELS = 8
+CENTERLINE_WINDOW_GAIN = 3
 # Rows with less than this share of the densest row's strokes lie outside the letters' x-height.
 MIN_BODY_DENSITY_RATIO = 0.4
 MIN_BODY_HEIGHT_PIXELS = 12
@@ -85,7 +86,9 @@ def trace_centerline(edges: MatLike) -> MatLike:
     height, width = edges.shape
     strips = cv2.resize(edges, (width // CENTERLINE_STEP_PIXELS, height), interpolation=cv2.INTER_AREA)
     # The window keeps the path off the adjacent lines at the top and bottom of the image.
-    totals = cv2.GaussianBlur(strips.T * np.sqrt(np.hanning(height)), (0, 0), CENTERLINE_BLUR_PIXELS)
+    window = np.minimum(CENTERLINE_WINDOW_GAIN * np.hanning(height), 1)
+    totals = cv2.GaussianBlur(strips.T * window, (0, 0), CENTERLINE_BLUR_PIXELS)
+    # Dynamic programming: the path moves at most one row between two strips.
     for index in range(1, len(totals)):
         totals[index] += cv2.dilate(totals[index - 1 : index], np.ones((1, 3), np.uint8))[0]
     path = [int(totals[-1].argmax())]

@@ -16,7 +16,7 @@ from engine.ocr.layout.paragraphs import Paragraph
 from engine.ocr.line_images import crop_box, extract_line_image, get_border
 from engine.ocr.orientation import find_page_rotation, orient_line
 from engine.ocr.page_language import detect_page_language
-from engine.ocr.prediction import RELIABLE_CONFIDENCE, Prediction
+from engine.ocr.prediction import Prediction
 from engine.ocr.rapid import detect_boxes
 from engine.ocr.recognition import recognize_page
 from engine.ocr.results import OcrResult, RotatedBox, TextBlock
@@ -29,8 +29,9 @@ MIN_CUT_LINE_ASPECT_RATIO = 8
 
 
 def is_legible(prediction: Prediction) -> bool:
-    min_confidence = MIN_LINE_CONFIDENCE if len(prediction.text) > MAX_NOISE_LENGTH else RELIABLE_CONFIDENCE
-    return prediction.confidence >= min_confidence
+    if len(prediction.text) <= MAX_NOISE_LENGTH:
+        return prediction.is_reliable
+    return prediction.confidence >= MIN_LINE_CONFIDENCE
 
 
 def read_lines(

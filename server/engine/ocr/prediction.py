@@ -11,6 +11,10 @@ class Prediction:
     text: str
     confidence: float
 
+    @property
+    def is_reliable(self) -> bool:
+        return self.confidence >= RELIABLE_CONFIDENCE
+
 
 def select_most_confident(*predictions: Prediction) -> Prediction:
     return max(predictions, key=lambda prediction: prediction.confidence)

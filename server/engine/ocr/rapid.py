@@ -15,7 +15,7 @@ from rapidocr.ch_ppocr_rec.typings import TextRecOutput
 from engine.ocr.geometry import Point, enclose_points
 from engine.ocr.line_images import measure_letter_width
 from engine.ocr.parallel import THREAD_COUNT, map_in_parallel
-from engine.ocr.prediction import RELIABLE_CONFIDENCE, Prediction, select_most_confident
+from engine.ocr.prediction import Prediction, select_most_confident
 from engine.ocr.results import RotatedBox
 from engine.ocr.text import measure_text, normalize_text
 
@@ -82,7 +82,7 @@ def predict_text(line_image: MatLike) -> Prediction:
 
 def recognize_line(line_image: MatLike) -> Prediction:
     prediction = predict_text(line_image)
-    if prediction.confidence >= RELIABLE_CONFIDENCE:
+    if prediction.is_reliable:
         return prediction
     # Parts of adjacent lines confuse the recognizer, so a tighter crop can succeed.
     inset = math.ceil(RETRY_INSET_PER_LINE_HEIGHT * len(line_image))

@@ -12,7 +12,14 @@ from engine.ocr import rapid, tesseract
 from engine.ocr.line_images import get_aspect_ratio
 from engine.ocr.parallel import map_in_parallel
 from engine.ocr.prediction import RELIABLE_CONFIDENCE, Prediction
-from engine.ocr.text import ARMENIAN_LETTERS, CYRILLIC_LETTERS, HOMOGLYPH_TEXT, KOREAN_LETTERS, THAI_LETTERS
+from engine.ocr.text import (
+    ARMENIAN_LETTERS,
+    CYRILLIC_LETTERS,
+    HOMOGLYPH_TEXT,
+    KOREAN_LETTERS,
+    THAI_LETTERS,
+    VIETNAMESE_LETTER,
+)
 
 SAMPLE_LINE_COUNT = 4
 MAX_SAMPLE_ASPECT_RATIO = 14
@@ -30,7 +37,7 @@ SCRIPT_PATTERNS = {
     LangCode.HY: re.compile(f"[{ARMENIAN_LETTERS}]{{2}}"),
     LangCode.TH: re.compile(f"[{THAI_LETTERS}]{{2}}"),
     LangCode.KO: re.compile(f"[{KOREAN_LETTERS}]"),
-    LangCode.VI: re.compile("[đơư\u1ea0-\u1ef9]", re.IGNORECASE),
+    LangCode.VI: VIETNAMESE_LETTER,
 }
 
 
@@ -42,14 +49,16 @@ class ScriptMatch:
     confidence: float
 
 
-def list_tesseract_languages(language: LangCode | None) -> list[LangCode]:
-    """Return the installed languages that need Tesseract, or only `language` when it is one of them."""
-    languages = [candidate for candidate in SCRIPT_PATTERNS if candidate in tesseract.list_installed_languages()]
-    return [candidate for candidate in languages if candidate == language] or languages
+def list_tesseract_languages() -> list[LangCode]:
+    return [language for language in SCRIPT_PATTERNS if language in tesseract.list_installed_languages()]
 
 
 def is_in_script(prediction: Prediction, language: LangCode) -> bool:
     return prediction.confidence >= MIN_SCRIPT_CONFIDENCE and bool(SCRIPT_PATTERNS[language].search(prediction.text))
+
+
+def is_conclusive(prediction: Prediction, language: LangCode) -> bool:
+    return prediction.is_reliable and is_in_script(prediction, language)
 
 
 def cap_homoglyph_confidence(prediction: Prediction) -> float:
@@ -73,7 +82,8 @@ def identify_script(line_images: Sequence[MatLike], language: LangCode | None) -
         ]
         return ScriptMatch(candidate, fmean(map(max, confidences, rapid_confidences), weights))
 
-    matches = map_in_parallel(score_language, list_tesseract_languages(language))
+    candidates = list_tesseract_languages()
+    matches = map_in_parallel(score_language, [language] if language in candidates else candidates)
     best_match = max(matches, key=lambda match: match.confidence, default=rapid_match)
     min_confidence = max(rapid_match.confidence + MIN_CONFIDENCE_GAIN, MIN_SAMPLE_CONFIDENCE)
     return best_match if best_match.confidence >= min_confidence else rapid_match

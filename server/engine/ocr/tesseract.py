@@ -99,12 +99,14 @@ def calibrate_confidence(confidence: float, language: LangCode) -> float:
 
 def recognize_lines(line_images: Sequence[MatLike], languages: Sequence[LangCode]) -> list[Prediction]:
     """Run one process. `languages` starts with the main one; the others apply to words that it cannot read."""
+    if not line_images:
+        return []
     # Both formats are needed: only TSV has confidences, and it loses the spacing of Thai and Korean.
     with TemporaryDirectory() as output_directory:
         output_path = Path(output_directory) / "lines"
         arguments = ("stdin", str(output_path), "-l", format_packs(languages), *SINGLE_LINE_OPTIONS, "txt", "tsv")
         run_tesseract(*arguments, stdin=encode_tiff(line_images))
-        texts = output_path.with_suffix(".txt").read_text("utf-8").split("\f")
+        texts = output_path.with_suffix(".txt").read_text("utf-8").split("\f")[: len(line_images)]
         confidences = parse_confidences(output_path.with_suffix(".tsv").read_text("utf-8"), len(line_images))
     return [
         Prediction(normalize_text(text), calibrate_confidence(confidence, languages[0]))

@@ -15,6 +15,7 @@ FULL_WIDTH_PUNCTUATION = "\u3000-\u303f\uff00-\uffef"
 NON_LATIN_LETTER = re.compile(
     f"[{THAI_LETTERS}{CHINESE_JAPANESE_LETTERS}{KOREAN_LETTERS}{CYRILLIC_LETTERS}{ARMENIAN_LETTERS}]"
 )
+VIETNAMESE_LETTER = re.compile("[đĐơƠưƯ\u1ea0-\u1ef9]")
 UNSPACED_CHARACTER = re.compile(f"[{THAI_LETTERS}{CHINESE_JAPANESE_LETTERS}{FULL_WIDTH_PUNCTUATION}]")
 # Text whose letters all have a lookalike in the other of the Latin and Cyrillic alphabets.
 HOMOGLYPH_TEXT = re.compile(r"([\W\d]*[ABCEHKMNOPTXYacekmnopxyАВСЕНКМОРТХУасекморху]){2,}[\W\d]*")

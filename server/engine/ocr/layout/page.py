@@ -25,7 +25,7 @@ def analyze_layout(lines: Sequence[TextLine]) -> list[Paragraph]:
     """Return the paragraphs in reading order: horizontal text, then text that runs down, then text that runs up."""
     paragraphs = []
     for quarter_turns in (0, 1, -1):
-        parallel_lines = [line for line in lines if round(line.box.angle / 90) == quarter_turns]
+        parallel_lines = [line for line in lines if (line.box.angle + 45) // 90 == quarter_turns]
         rows = merge_rows([correct_angle(line, parallel_lines) for line in parallel_lines])
         paragraphs += order_paragraphs(group_paragraphs(rows))
     return paragraphs

@@ -18,12 +18,15 @@ CONTEXT_LINE_COUNT = 4
 MAX_FONT_SIZE_RATIO = 1.2
 MAX_PITCH_RATIO = 1.25
 RAGGED_MARGIN_RATIO = 0.2
+MAX_SIGN_LINE_COUNT = 4
 UNSPACED_WORD_EMS = 2
 # A longer line is running text whatever follows it; a shorter one can be an item of a list.
 MAX_LIST_ITEM_EMS = 24
+MAX_UNSPACED_LIST_ITEM_EMS = 16
 TRAILING_NUMBER = re.compile(r"\d ?[^\s.]{0,3}$")
+DIGIT = re.compile(r"\d")
 SENTENCE_END = re.compile(r"[.!?:։。！？：][\"'”»)」]?$")
-SENTENCE_PUNCTUATION = re.compile(r"[.!?։]$|[。，！？]")
+SENTENCE_PUNCTUATION = re.compile(r"[.!?։]$|[。，、！？]")
 
 
 @dataclass(frozen=True)
@@ -77,16 +80,24 @@ def starts_paragraph(upper: TextLine, lower: TextLine, context: Sequence[TextLin
     return starts_with_list_marker(lower) and sum(map(starts_with_list_marker, context)) > 1
 
 
+def has_sentences(lines: Sequence[TextLine]) -> bool:
+    """A sign in capitals has neither lowercase letters nor punctuation, but is usually one sentence."""
+    is_uppercase = all(line.text.isupper() and not DIGIT.search(line.text) for line in lines)
+    if is_uppercase and len(lines) <= MAX_SIGN_LINE_COUNT:
+        return True
+    return any(line.text[0].islower() or SENTENCE_PUNCTUATION.search(line.text) for line in lines)
+
+
 def is_running_text(upper: TextLine, lower: TextLine, context: Sequence[TextLine]) -> bool:
     has_same_script = is_latin(upper.text) == is_latin(lower.text)
     if upper.text.endswith((",", "-")) or (has_same_script and lower.text[0].islower()):
         return True
     if has_different_font_size(upper, lower):
         return False
-    if measure_text(upper.text) > MAX_LIST_ITEM_EMS:
+    max_item_ems = MAX_UNSPACED_LIST_ITEM_EMS if UNSPACED_CHARACTER.match(lower.text) else MAX_LIST_ITEM_EMS
+    if measure_text(upper.text) > max_item_ems:
         return True
-    has_sentences = any(line.text[0].islower() or SENTENCE_PUNCTUATION.search(line.text) for line in context)
-    return has_sentences and has_same_script and upper.text.isupper() == lower.text.isupper()
+    return has_sentences(context) and has_same_script and upper.text.isupper() == lower.text.isupper()
 
 
 def is_section_break(upper: TextLine, lower: TextLine, context: Sequence[TextLine]) -> bool:

@@ -18,7 +18,8 @@ MAX_WORD_GAP_PER_LINE_HEIGHT = 1.5
 MAX_UNIT_LETTER_COUNT = 4
 MIN_WRAPPED_WIDTH_RATIO = 2.5
 LIST_MARKER = re.compile(r"\(?(\d{1,3}|[a-z])[.)]|[-–—•·●■*]")
-DOT_LEADER = re.compile(r" ?(?:[.·…_] ?){4,}| ?(?:[.·…] ?){2,}(?=[\d€$£¥])")
+# Dots before a trailing price, or a long run of them at the end. An ellipsis in a sentence does not match.
+DOT_LEADER = re.compile(r" ?(?:[.·…_] ?){2,}(?=\D{0,4}\d.{0,10}$)| ?(?:[.·…_] ?){5,}$")
 
 
 def is_numeric(text: str) -> bool:
