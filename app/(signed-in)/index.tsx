@@ -1,1 +1,1 @@
-export { HomeScreen as default } from "../../src/home/HomeScreen";
+export { StartScreen as default } from "../../src/home/StartScreen";

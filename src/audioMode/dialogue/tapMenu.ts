@@ -1,0 +1,26 @@
+import type { Dialogue } from "./dialogue";
+import { buildPrompt, type PromptKey, sayPrompt, speakPassage } from "./speaking";
+import { isAppInBackground } from "./stepRunner";
+import { waitForTapOrTimeout } from "./waiting";
+
+/** Long enough for a screen reader's double tap. */
+export const OPTION_TIMEOUT_MS = 3000;
+
+/** Speaks `label`, and resolves to whether the user tapped during it or in the pause after it. */
+export async function offerOption(dialogue: Dialogue, label: PromptKey): Promise<boolean> {
+  const prompt = buildPrompt(dialogue.language, label);
+  if ((await speakPassage(dialogue, prompt)) === "interrupted") return !isAppInBackground();
+  return waitForTapOrTimeout(dialogue, prompt.text, OPTION_TIMEOUT_MS);
+}
+
+/** A menu that needs no microphone. Resolves to null when no option is picked. */
+export async function chooseByTap<Option extends { label: PromptKey }>(
+  dialogue: Dialogue,
+  options: Option[],
+): Promise<Option | null> {
+  await sayPrompt(dialogue, "audioMode.menu.instruction");
+  for (const option of options) {
+    if (await offerOption(dialogue, option.label)) return option;
+  }
+  return null;
+}
