@@ -49,6 +49,8 @@ def get_room_summary(*, room_id: UUID, user: User) -> RoomSummary:
 def summarize_rooms(memberships: QuerySet[Membership], user: User) -> list[RoomSummary]:
     members = Membership.objects.filter(room_id=OuterRef("room_id")).values("room_id")
     messages = Message.objects.filter(room_id=OuterRef("room_id"), sender__isnull=False)
+    # Sequences are contiguous, so only own messages and tombstones need counting, however long the backlog is.
+    backlog_size = F("room__last_sequence") - F("last_read_sequence")
     rows = memberships.values(
         "room_id",
         "last_read_sequence",
@@ -58,11 +60,7 @@ def summarize_rooms(memberships: QuerySet[Membership], user: User) -> list[RoomS
         created_at=F("room__created_at"),
         last_sequence=F("room__last_sequence"),
         history_version=F("room__history_version"),
-        # Sequences are contiguous, so subtracting own messages and tombstones avoids counting a long backlog.
-        unread_count=F("room__last_sequence")
-        - F("last_read_sequence")
-        - count_unread_from(user)
-        - count_unread_from(None),
+        unread_count=backlog_size - count_backlog(sender=user) - count_backlog(sender=None),
         member_count=Subquery(members.annotate(count=Count("*")).values("count")),
         language_count=Subquery(members.annotate(count=Count("language", distinct=True)).values("count")),
         last_message_id=Subquery(messages.order_by("-sequence").values("id")[:1]),
@@ -72,7 +70,7 @@ def summarize_rooms(memberships: QuerySet[Membership], user: User) -> list[RoomS
     return [RoomSummary(**row, last_message=message_by_id.get(row["last_message_id"])) for row in rows]
 
 
-def count_unread_from(sender: User | None) -> Subquery:
+def count_backlog(*, sender: User | None) -> Subquery:
     """Build a subquery that counts the messages of `sender` after the outer membership's read position."""
     messages = Message.objects.filter(
         sender=sender, room_id=OuterRef("room_id"), sequence__gt=OuterRef("last_read_sequence")

@@ -5,6 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
+from django.db import transaction
 from django.db.models import QuerySet
 from django.db.models.functions import Now
 
@@ -95,7 +96,17 @@ def requeue_stale_translations() -> None:
 
 @shared_task
 def erase_deleted_rooms() -> None:
-    for room in Room.objects.filter(state=RoomState.DELETED):
-        while message_ids := list(room.messages.values_list("id", flat=True)[:ERASE_BATCH_SIZE]):
-            Message.objects.filter(id__in=message_ids).delete()
+    deleted_rooms = Room.objects.filter(state=RoomState.DELETED)
+    while deleted_rooms.exists():
+        erase_next_batch(deleted_rooms)
+
+
+@transaction.atomic
+def erase_next_batch(deleted_rooms: QuerySet[Room]) -> None:
+    # The lock prevents a deadlock with the erasure of the owner's account, which updates the same messages.
+    room = deleted_rooms.select_for_update(no_key=True).first()
+    if room is None:
+        return
+    deleted_count, _ = Message.objects.filter(id__in=room.messages.values("id")[:ERASE_BATCH_SIZE]).delete()
+    if deleted_count == 0:
         room.delete()

@@ -33,9 +33,8 @@ def localize_on_demand(messages: QuerySet[Message], language: str) -> list[Local
 def request_missing_translations(message_ids: list[UUID], language: str) -> None:
     # The lock waits for a concurrent account erasure, so that a tombstone never gets a translation.
     messages = Message.objects.select_for_update(no_key=True).filter(id__in=message_ids).exclude(sender=None)
-    request_translations(
-        [MessageTranslation(message=message, language=language) for message in messages.order_by("id")]
-    )
+    newest_first = messages.order_by("-sent_at", "id")
+    request_translations([MessageTranslation(message=message, language=language) for message in newest_first])
 
 
 def retry_failed_translation(message: Message, language: str) -> LocalizedMessage:

@@ -4,9 +4,11 @@ import pytest
 from channels.db import database_sync_to_async
 
 from accounts.tasks import erase_account
+from config.tests.concurrency import run_concurrently
 from engine.interface import Translation
 from rooms.consumers import CLOSE_CODE_NOT_AUTHENTICATED
-from rooms.models import MessageTranslation
+from rooms.models import Message, MessageTranslation
+from rooms.tasks import erase_deleted_rooms
 from rooms.tests.factories import MessageFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -92,3 +94,16 @@ def test_erasure_during_translation_leaves_no_translation(member_client, member,
     send_text("Sekret", member)
 
     assert not MessageTranslation.objects.exists()
+
+
+def test_account_and_its_room_can_be_erased_concurrently(
+    owner_client, owner, member, send_text, delayed_erasure, monkeypatch
+):
+    monkeypatch.setattr(erase_deleted_rooms, "apply_async", Mock())
+    for _ in range(20):
+        send_text("Hoi")
+    owner_client.delete("/profile")
+
+    run_concurrently(lambda task: task(), [erase_account.s(owner.id), erase_deleted_rooms.s()])
+
+    assert not Message.objects.exists()

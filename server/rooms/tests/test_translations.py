@@ -59,6 +59,15 @@ def test_late_joiner_gets_only_visible_page_translated(member_client, room, engi
     assert engine.translate_text.call_count == PAGE_SIZE
 
 
+def test_newest_message_of_page_is_translated_first(member_client, room, engine):
+    for text in ["Een", "Twee", "Drie"]:
+        MessageFactory(room=room, text=text)
+
+    member_client.get(f"/rooms/{room.id}/messages")
+
+    assert [call.args[0] for call in engine.translate_text.call_args_list] == ["Drie", "Twee", "Een"]
+
+
 def test_reader_of_source_language_sees_text_unchanged(send_text, get_member_message):
     send_text("Dzisiaj wieczorem przyjadę trochę później.")
 
