@@ -1,6 +1,6 @@
 import "@expo/metro-runtime";
 import Constants from "expo-constants";
-import { AppRegistry, Platform, TextInput } from "react-native";
+import { Platform, TextInput } from "react-native";
 import { deviceServices } from "../src/services/deviceServices";
 import { startApp } from "../src/shell/startApp";
 import { browserServices } from "./browser/browserServices";
@@ -9,21 +9,17 @@ import { showFakeEngineNotice } from "./fakeEngineNotice";
 import { typedSpeechInput } from "./typedSpeechInput";
 import { TypedUtteranceOverlay } from "./TypedUtteranceOverlay";
 
-AppRegistry.setWrapperComponentProvider(() => TypedUtteranceOverlay);
-
 if (Platform.OS === "web") {
   // The bottom sheet's text input calls this function, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
   const testApiUrl = localStorage.getItem(API_URL_STORAGE_KEY);
-  startApp({
-    ...browserServices,
-    speechInput: typedSpeechInput,
-    apiUrl: testApiUrl ?? `http://${location.hostname}:${API_PORT}`,
-  });
+  const apiUrl = testApiUrl ?? `http://${location.hostname}:${API_PORT}`;
+  startApp({ ...browserServices, apiUrl, speechInput: typedSpeechInput }, TypedUtteranceOverlay);
   if (!testApiUrl) showFakeEngineNotice().catch(console.warn);
 } else {
   // The server runs on the computer that serves the bundle.
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-  startApp({ ...deviceServices, speechInput: typedSpeechInput, apiUrl: `http://${hostname}:${API_PORT}` });
+  const apiUrl = `http://${hostname}:${API_PORT}`;
+  startApp({ ...deviceServices, apiUrl, speechInput: typedSpeechInput }, TypedUtteranceOverlay);
   showFakeEngineNotice().catch(console.warn);
 }
