@@ -18,10 +18,13 @@ export function resetFakeSocketServer(): void {
   Object.assign(fakeSocketServer, { sockets: [], handleEvent: null });
 }
 
+export function findOpenSocket(): FakeSocket | undefined {
+  return fakeSocketServer.sockets.find((socket) => socket.readyState === READY_STATES.open);
+}
+
 /** Delivers `event` to the app. Like a real push, it is lost if no socket is open. */
 export function pushServerEvent(event: ServerEvent): void {
-  const openSocket = fakeSocketServer.sockets.find((socket) => socket.readyState === READY_STATES.open);
-  openSocket?.dispatchEvent(Object.assign(new Event("message"), { data: JSON.stringify(event) }));
+  findOpenSocket()?.dispatchEvent(Object.assign(new Event("message"), { data: JSON.stringify(event) }));
 }
 
 export class FakeSocket extends EventTarget {

@@ -1,5 +1,6 @@
 import type { LangCode, Profile, Schemas } from "../api/types";
 import type { SpeechContent } from "../audio/audioArbiter";
+import { i18n } from "../i18n/i18n";
 import type { Message } from "./types";
 
 export type TranslationState = Schemas["TranslationStatus"] | "not_needed";
@@ -27,6 +28,12 @@ export function getMessageContent(message: Message, reader: Profile): SpeechCont
     return { text: message.text, language: message.sourceLang };
   }
   return { text: translation, language: reader.homeLanguage, idiomNote: message.idiomNote };
+}
+
+export function formatWithSender(message: Message, reader: Profile): string {
+  const { text } = getMessageContent(message, reader);
+  if (message.senderId === reader.id) return i18n.t("rooms.ownMessage", { text });
+  return i18n.t("rooms.messageFrom", { name: message.senderName, text });
 }
 
 /** Events arrive in any order, so a late copy must undo neither a translation nor an erasure. */

@@ -5,3 +5,5 @@ export type RoomPosition = Schemas["RoomPosition"];
 export type Member = Schemas["Member"];
 export type Message = Schemas["Message"];
 export type MessagePage = Schemas["MessagePage"];
+
+export type RoomIdPredicate = (roomId: string) => boolean;

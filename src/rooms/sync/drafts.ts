@@ -1,4 +1,5 @@
 import { createPersistedStore } from "../../storage/createPersistedStore";
+import type { RoomIdPredicate } from "../types";
 
 export const useDrafts = createPersistedStore<{ textByRoomId: Record<string, string> }>("drafts", { textByRoomId: {} });
 
@@ -10,7 +11,7 @@ export function saveDraft(roomId: string, text: string): void {
   useDrafts.setState(({ textByRoomId }) => ({ textByRoomId: { ...textByRoomId, [roomId]: text } }));
 }
 
-export function removeDraftsExcept(roomIds: string[]): void {
+export function removeDrafts(shouldRemove: RoomIdPredicate): void {
   const drafts = Object.entries(useDrafts.getState().textByRoomId);
-  useDrafts.setState({ textByRoomId: Object.fromEntries(drafts.filter(([roomId]) => roomIds.includes(roomId))) });
+  useDrafts.setState({ textByRoomId: Object.fromEntries(drafts.filter(([roomId]) => !shouldRemove(roomId))) });
 }

@@ -10,6 +10,17 @@ export function fetchMessagePage(roomId: string, params: PageParams, signal?: Ab
   return sendRequest({ url: `/rooms/${roomId}/messages`, params, signal });
 }
 
+/** Returns every page after the message with the id `after`, or without `after` the newest page. */
+export async function fetchMessagesAfter(
+  roomId: string,
+  after: string | undefined,
+  signal: AbortSignal,
+): Promise<Message[]> {
+  const { messages, hasMore } = await fetchMessagePage(roomId, { after }, signal);
+  if (!after || !hasMore) return messages;
+  return [...messages, ...(await fetchMessagesAfter(roomId, messages.at(-1)?.id, signal))];
+}
+
 export async function refetchMessages(messages: Message[], signal?: AbortSignal): Promise<Message[]> {
   const refetchedMessages: Message[] = [];
   for (let startIndex = 0; startIndex < messages.length; startIndex += MAX_LOOKUP_MESSAGE_COUNT) {

@@ -47,3 +47,11 @@ export function removeEntries(shouldRemove: (entry: OutboxEntry) => boolean): nu
 export function removeDeliveredEntries(messages: Message[]): void {
   removeEntries((entry) => messages.some((message) => message.clientId === entry.clientId));
 }
+
+export function retryEntry(entry: OutboxEntry): void {
+  replaceEntry(createPendingEntry(entry));
+}
+
+export function discardEntry({ clientId }: OutboxEntry): void {
+  removeEntries((entry) => entry.clientId === clientId);
+}

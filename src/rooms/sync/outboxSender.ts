@@ -1,5 +1,7 @@
 import type { ServerSocket } from "../../api/socket";
 import { waitForTimeout } from "../../audio/waitForTimeout";
+import { i18n } from "../../i18n/i18n";
+import { showToast } from "../../ui/toast";
 import { type PendingEntry, recordSendFailure, replaceEntry, useOutbox } from "./outbox";
 
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -22,8 +24,8 @@ export function startOutboxSender(socket: ServerSocket): () => void {
       if (stopSignal.aborted) return;
       const nextEntry = recordSendFailure(entry, error);
       replaceEntry(nextEntry);
-      if (nextEntry.status === "pending")
-        await waitForTimeout(FIRST_RETRY_DELAY_MS * 2 ** entry.attemptCount, stopSignal);
+      if (nextEntry.status === "failed") showToast(i18n.t("rooms.sendFailed"));
+      else await waitForTimeout(FIRST_RETRY_DELAY_MS * 2 ** entry.attemptCount, stopSignal);
     }
   }
 

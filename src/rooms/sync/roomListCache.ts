@@ -12,7 +12,7 @@ export const ROOMS_QUERY_OPTIONS = queryOptions({
   queryKey: ["rooms"],
   queryFn: async ({ signal }) => {
     const rooms = await sendRequest<Room[]>({ url: "/rooms", signal });
-    deleteFormerRoomData(rooms);
+    deleteFormerRoomData((roomId) => rooms.every((room) => room.id !== roomId));
     rooms.forEach(reconcileTimeline);
     return rooms;
   },
@@ -53,9 +53,8 @@ export function updateRoom(room: Room): void {
 
 export function removeRoom(roomId: string): void {
   const remainingRooms = getCachedRooms()?.filter((room) => room.id !== roomId);
-  if (!remainingRooms) return;
-  storeRooms(remainingRooms);
-  deleteFormerRoomData(remainingRooms);
+  if (remainingRooms) storeRooms(remainingRooms);
+  deleteFormerRoomData((id) => id === roomId);
 }
 
 export function addMessageToRoomList(message: Message): void {

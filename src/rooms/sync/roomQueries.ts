@@ -1,5 +1,6 @@
 import type { QueryKey } from "@tanstack/react-query";
 import { PERSISTED_QUERY_OPTIONS, queryClient } from "../../api/queryClient";
+import type { RoomIdPredicate } from "../types";
 
 type RoomResource = "timeline" | "persistedTimeline" | "members" | "removedMembers";
 
@@ -10,10 +11,10 @@ export function getRoomQueryKey(resource: RoomResource, roomId: string): QueryKe
   return ["room", resource, roomId];
 }
 
-export function removeRoomQueriesExcept(roomIds: string[]): void {
+export function removeRoomQueries(shouldRemove: RoomIdPredicate): void {
   queryClient.removeQueries({
     queryKey: ["room"],
-    predicate: ({ queryKey: [, , roomId] }) => !roomIds.includes(String(roomId)),
+    predicate: ({ queryKey: [, , roomId] }) => shouldRemove(String(roomId)),
   });
 }
 

@@ -5,7 +5,7 @@ import { sendRequest } from "../../api/client";
 import { queryClient } from "../../api/queryClient";
 import { getTranslationState, type TranslationState } from "../messageContent";
 import type { Message, RoomPosition } from "../types";
-import { fetchMessagePage, refetchMessages } from "./messageRequests";
+import { fetchMessagePage, fetchMessagesAfter, refetchMessages } from "./messageRequests";
 import { removeDeliveredEntries } from "./outbox";
 import { getRoomQueryKey } from "./roomQueries";
 import {
@@ -43,7 +43,8 @@ export function getTimelineQueryOptions(roomId: string): UseQueryOptions<Timelin
     queryKey: getRoomQueryKey("timeline", roomId),
     queryFn: async ({ signal }) => {
       if (!findLastContiguousMessage(getTimeline(roomId))) await loadNewestPage(roomId, signal);
-      await loadNewerPages(roomId, signal);
+      const resumeMessageId = findLastContiguousMessage(getTimeline(roomId))?.id;
+      storeMessages(roomId, await fetchMessagesAfter(roomId, resumeMessageId, signal));
       storeMessages(roomId, await refetchMessages(filterByTranslationState(roomId, ["pending", "failed"]), signal));
       return getTimeline(roomId);
     },
@@ -54,13 +55,6 @@ async function loadNewestPage(roomId: string, signal: AbortSignal): Promise<void
   const page = await fetchMessagePage(roomId, {}, signal);
   const pushedMessages = getTimeline(roomId)?.messages ?? [];
   storeTimeline(roomId, mergeMessages(createTimeline(page, getProfile().homeLanguage), pushedMessages));
-}
-
-async function loadNewerPages(roomId: string, signal: AbortSignal): Promise<void> {
-  const after = findLastContiguousMessage(getTimeline(roomId))?.id;
-  const page = await fetchMessagePage(roomId, { after }, signal);
-  storeMessages(roomId, page.messages);
-  if (after && page.hasMore) await loadNewerPages(roomId, signal);
 }
 
 export async function loadOlderPage(roomId: string): Promise<void> {

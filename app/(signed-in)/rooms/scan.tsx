@@ -1,0 +1,1 @@
+export { ScanInviteScreen as default } from "../../../src/rooms/invite/ScanInviteScreen";
