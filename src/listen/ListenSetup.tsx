@@ -22,6 +22,7 @@ import { RowContent } from "../ui/Row";
 import { RowGroup } from "../ui/RowGroup";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
+import { ScrollContent } from "../ui/ScrollContent";
 import { Select } from "../ui/Select";
 import { closeListenSession, startListening } from "./listenSession";
 
@@ -35,8 +36,22 @@ export function ListenSetup(): ReactNode {
     </ScreenHeader>
   );
 
+  if (isMicrophoneDenied) {
+    const footer = <Button label={t("listen.typeInstead")} icon={KeyboardIcon} onPress={() => router.push("/voice")} />;
+    return (
+      <Screen header={header} footer={footer}>
+        <ScrollContent>
+          <PermissionCard
+            icon={MicrophoneSlashIcon}
+            title={t("microphone.denied")}
+            description={t("listen.microphoneDenied")}
+          />
+        </ScrollContent>
+      </Screen>
+    );
+  }
   return (
-    <Screen header={header} footer={isMicrophoneDenied ? <PermissionControls /> : <StartControls />}>
+    <Screen header={header} footer={<StartControls />}>
       <EmptyState icon={HeadphonesIcon} title={t("listen.setupTitle")} description={t("listen.setupDescription")} />
     </Screen>
   );
@@ -74,21 +89,6 @@ function StartControls(): ReactNode {
         isWorking={start.isPending}
         onPress={() => start.mutate(sourceLang)}
       />
-    </>
-  );
-}
-
-function PermissionControls(): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <>
-      <PermissionCard
-        icon={MicrophoneSlashIcon}
-        title={t("microphone.denied")}
-        description={t("listen.microphoneDenied")}
-      />
-      <Button label={t("listen.typeInstead")} icon={KeyboardIcon} onPress={() => router.push("/voice")} />
     </>
   );
 }

@@ -70,7 +70,7 @@ export function LiveTranscript({ hasOriginal }: { hasOriginal: boolean }): React
               />
             );
           }}
-          ListEmptyComponent={EmptyTranscript}
+          ListEmptyComponent={<Text color="textSecondary">{t("listen.emptyTranscript")}</Text>}
           contentContainerStyle={styles.lines}
           // Its scroll corrections would look like the user scrolling up.
           maintainVisibleContentPosition={{ disabled: true }}
@@ -90,12 +90,6 @@ export function LiveTranscript({ hasOriginal }: { hasOriginal: boolean }): React
       )}
     </View>
   );
-}
-
-function EmptyTranscript(): ReactNode {
-  const { t } = useTranslation();
-  const isWaitingForSpeech = useListenSession((state) => state.status === "listening" && !state.isDelayed);
-  return isWaitingForSpeech ? <Text color="textSecondary">{t("listen.waitingForSpeech")}</Text> : null;
 }
 
 const styles = StyleSheet.create({

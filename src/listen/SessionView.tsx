@@ -7,6 +7,7 @@ import { EmptyState } from "../ui/EmptyState";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { ScrollContent } from "../ui/ScrollContent";
+import { radius, spacing } from "../ui/theme";
 import type { ListenSession } from "./api";
 import { ElapsedTimeBadge } from "./ElapsedTimeBadge";
 import { LeaveConfirmation } from "./LeaveConfirmation";
@@ -60,6 +61,13 @@ export function SessionView({ session }: { session: ListenSession }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  summaryPane: { flexGrow: 0, maxHeight: "55%" },
-  summaryContent: { paddingBottom: 0 },
+  // The rounded corners are those of a summary card that is too long for the pane.
+  summaryPane: {
+    flexGrow: 0,
+    maxHeight: "55%",
+    marginHorizontal: spacing.lg,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  summaryContent: { paddingHorizontal: 0, paddingBottom: 0 },
 });

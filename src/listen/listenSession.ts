@@ -6,7 +6,7 @@ import { requestMicrophonePermission } from "../audio/microphonePermission";
 import type { SpeechOutcome } from "../audio/synthesizeSpeech";
 import { i18n } from "../i18n/i18n";
 import { createSession, type ListenSession, requestSummary } from "./api";
-import { type FinalStatus, isLiveStatus, type ListenState, useListenSession } from "./listenStore";
+import { type FinalStatus, isCurrentSession, isLiveStatus, type ListenState, useListenSession } from "./listenStore";
 import { MAX_RECORDING_MS, SessionRecorder } from "./SessionRecorder";
 import { buildSpokenSummary, pollSummary, SUMMARY_INTERVAL_SECONDS } from "./summaries";
 import { enqueueStop, useUploadQueue } from "./uploadQueue";
@@ -61,6 +61,7 @@ export async function speakSummary(signal?: AbortSignal): Promise<SpeechOutcome>
 
   setState({ isSpeakingSummary: true });
   await pauseListening();
+  if (!isCurrentSession(session.id)) return "interrupted";
   const outcome = await speakText({ text: buildSpokenSummary(session, status), language: session.targetLang }, signal);
   setState({ isSpeakingSummary: false });
   if (status !== "paused") resumeListening();

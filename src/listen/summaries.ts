@@ -1,29 +1,41 @@
+import { getToken } from "../api/account";
 import { waitForTimeout } from "../audio/waitForTimeout";
 import { i18n } from "../i18n/i18n";
 import { fetchSession, type ListenSession } from "./api";
-import { isCurrentSession, isLiveStatus, type ListenStatus, useListenSession } from "./listenStore";
+import { isLiveStatus, type ListenStatus, useListenSession } from "./listenStore";
 
 export const SUMMARY_INTERVAL_SECONDS = 60;
-export const SUMMARY_POLL_INTERVAL_MS = 2000;
+const POLL_INTERVAL_MS = 2000;
+const MAX_POLL_COUNT = 90;
 
-let newestRequestNumber = 0;
+const newestRequestBySessionId = new Map<string, Promise<ListenSession>>();
 
 /** Stores the answer to `request`, and polls while its summary is pending. A failure keeps the previous summary. */
 export async function pollSummary(sessionId: string, request: Promise<ListenSession>): Promise<void> {
-  const requestNumber = ++newestRequestNumber;
-  const isSuperseded = (): boolean => requestNumber !== newestRequestNumber || !isCurrentSession(sessionId);
+  const token = getToken();
+  newestRequestBySessionId.set(sessionId, request);
+  const isNewestRequest = (): boolean => newestRequestBySessionId.get(sessionId) === request;
+
+  function updateSession(changes: Partial<ListenSession>): void {
+    const { session } = useListenSession.getState();
+    if (session?.id === sessionId && isNewestRequest())
+      useListenSession.setState({ session: { ...session, ...changes } });
+  }
 
   try {
     let session = await request;
-    while (!isSuperseded()) {
-      useListenSession.setState({ session });
-      if (session.summaryStatus !== "pending") return;
-      await waitForTimeout(SUMMARY_POLL_INTERVAL_MS);
-      if (!isSuperseded()) session = await fetchSession(sessionId);
+    for (let pollCount = 0; session.summaryStatus === "pending"; pollCount++) {
+      if (pollCount === MAX_POLL_COUNT) throw new Error(`summary is pending after MAX_POLL_COUNT=${MAX_POLL_COUNT}`);
+      updateSession(session);
+      await waitForTimeout(POLL_INTERVAL_MS);
+      if (!isNewestRequest() || token !== getToken()) return;
+      session = await fetchSession(sessionId);
     }
+    updateSession(session);
   } catch {
-    if (isSuperseded()) return;
-    useListenSession.setState(({ session }) => ({ session: session && { ...session, summaryStatus: "failed" } }));
+    updateSession({ summaryStatus: "failed" });
+  } finally {
+    if (isNewestRequest()) newestRequestBySessionId.delete(sessionId);
   }
 }
 

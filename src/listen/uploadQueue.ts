@@ -19,7 +19,7 @@ type ChunkEntry = { type: "chunk"; sessionId: string; position: ChunkPosition };
 type QueueEntry = ChunkEntry | { type: "stop"; sessionId: string };
 type UploadQueue = { entries: QueueEntry[]; unstoppedSessionId: string | null };
 
-export const MAX_RETRY_DELAY_MS = 15_000;
+const MAX_RETRY_DELAY_MS = 15_000;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_SERVER_ERRORS_PER_CHUNK = 3;
 

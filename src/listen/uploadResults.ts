@@ -16,12 +16,11 @@ export function handleChunkStored(sessionId: string, chunk: ListenChunk): void {
 
 export function handleSessionFinished(session: ListenSession): void {
   const isSaved = session.state === "saved";
+  if (isCurrentSession(session.id)) useListenSession.setState({ status: isSaved ? "saved" : "empty", session });
+  else showToast(i18n.t(isSaved ? "translation.savedToHistory" : "listen.nothingHeard"));
+
   refreshHistory();
-  if (!isCurrentSession(session.id)) {
-    showToast(i18n.t(isSaved ? "translation.savedToHistory" : "listen.nothingHeard"));
-    return;
-  }
-  useListenSession.setState({ status: isSaved ? "saved" : "empty", session });
+  // The final summary can arrive after the user has gone on to History.
   void pollSummary(session.id, Promise.resolve(session)).then(refreshHistory);
 }
 
