@@ -20,6 +20,8 @@ test("a new Dutch user reaches an empty app", { tag: "@acceptance-1" }, async ({
 
   for (const feature of FEATURES)
     await expect(getButton(page, translateToDutch(`home.${feature}.title`))).toBeVisible();
+  await getButton(page, translateToDutch("home.rooms.title")).click();
+  await expect(page.getByText(translateToDutch("rooms.list.emptyTitle"))).toBeVisible();
 });
 
 test("every Home tile has a name and a role, in visual order", { tag: "@acceptance-10" }, async ({ page, t }) => {
