@@ -5,10 +5,11 @@ from dataclasses import asdict
 from datetime import timedelta
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 from django.db.models.functions import Now
 
 from config.database import release_database_connection
+from engine.errors import InvalidModelOutputError
 from engine.interface import BACKGROUND_TIMEOUT_SECONDS, MIN_DETECTION_CONFIDENCE, Translation
 from engine.languages import LangCode
 from engine.loader import get_engine
@@ -90,21 +91,36 @@ def build_blocks(scan: PhotoScan, text_blocks: Sequence[TextBlock]) -> list[Phot
 
 
 def translate_scan(scan: PhotoScan) -> None:
-    blocks = list(scan.blocks.all())
-    pending_blocks = [block for block in blocks if block.translated is None]
-    pending_texts = [block.text for block in pending_blocks]
+    try:
+        translate_blocks(scan, list(scan.blocks.filter(translated=None)))
+    except InvalidModelOutputError:
+        for block in scan.blocks.filter(translated=None):
+            translate_single_block(scan, block)
+
+
+def translate_single_block(scan: PhotoScan, block: PhotoBlock) -> None:
+    """A misread line keeps its text, so that it cannot fail a page whose previous block the model translated."""
+    try:
+        translate_blocks(scan, [block])
+    except InvalidModelOutputError:
+        follows_translation = scan.blocks.filter(index=block.index - 1).exclude(translated=F("text")).exists()
+        if block.line_count > 1 or not follows_translation:
+            raise
+        store_translation(scan, block, Translation(block.text))
+
+
+def translate_blocks(scan: PhotoScan, blocks: Sequence[PhotoBlock]) -> None:
+    texts = [block.text for block in blocks]
+    page_text = "\n".join(scan.blocks.values_list("text", flat=True))
     release_database_connection()
     translations = (
-        map(Translation, pending_texts)
-        if scan.source_lang == scan.target_lang
+        map(Translation, texts)
+        if scan.source_lang is None or scan.source_lang == scan.target_lang
         else get_engine().translate_blocks(
-            pending_texts,
-            source_lang=LangCode(str(scan.source_lang)),
-            target_lang=LangCode(scan.target_lang),
-            page_text="\n".join(block.text for block in blocks),
+            texts, source_lang=LangCode(scan.source_lang), target_lang=LangCode(scan.target_lang), page_text=page_text
         )
     )
-    for block, translation in zip(pending_blocks, translations, strict=True):
+    for block, translation in zip(blocks, translations, strict=True):
         store_translation(scan, block, translation)
         release_database_connection()
 

@@ -1,28 +1,27 @@
-import { memo, type ReactNode, useMemo } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import type { LangCode } from "../api/types";
 import { Text } from "../ui/Text";
 import { useColors } from "../ui/useTheme";
-import { getBlockCenter, getTextAlignment } from "./geometry";
+import { getBlockCenter, getLineHeight, getTextAlignment, getTypicalLineHeight } from "./geometry";
 import { fitFontSize, getContrastingColor, LINE_HEIGHT_RATIO, splitTrailingPrice } from "./overlayText";
 import type { PhotoBlock, PhotoScan } from "./scans";
 
 // Each is a fraction of the height of one original line.
 const FONT_SIZE_RATIO = 0.74;
 const CORNER_RADIUS_RATIO = 0.2;
-const SIDE_MARGIN_RATIO = 0.2;
-const SOFT_EDGE_RATIO = 0.16;
+const HIGHLIGHT_MARGIN_RATIO = 0.2;
+const SOFT_EDGE_RATIO = 0.1;
 
 const SOFT_EDGE_OPACITY = 0.55;
 
-type Props = { scan: PhotoScan; /** Layout units per image pixel. */ scale: number; highlightedIndex: number | null };
+type Props = { scan: PhotoScan; scale: number; highlightedIndex: number | null };
 
-/** Covers each translated block of the image below it. Boxes are SVG; text is native, which wraps and shapes it. */
+/** `scale` is in layout units per image pixel. Boxes are SVG, but text is native, because SVG text does not wrap. */
 export function TranslationOverlay({ scan, scale, highlightedIndex }: Props): ReactNode {
   const colors = useColors();
   const highlightedBlock = scan.blocks.find((block, index) => index === highlightedIndex && block.translated);
-  const alignments = useMemo(() => scan.blocks.map((block) => getTextAlignment(block, scan.blocks)), [scan.blocks]);
 
   return (
     <View aria-hidden style={styles.overlay}>
@@ -31,15 +30,15 @@ export function TranslationOverlay({ scan, scale, highlightedIndex }: Props): Re
           (block, index) =>
             block.translated !== null && <Box key={index} block={block} color={block.backgroundColor} />,
         )}
-        {highlightedBlock && <Box block={highlightedBlock} color={colors.primary} edgeOpacity={1} />}
+        {highlightedBlock && <Box block={highlightedBlock} color={colors.primary} isHighlighted />}
       </Svg>
       {scan.blocks.map((block, index) => (
         <BoxText
           key={index}
           block={block}
-          language={scan.targetLang}
+          scan={scan}
           scale={scale}
-          textAlign={alignments[index]}
+
           color={block === highlightedBlock ? colors.onPrimary : getContrastingColor(block.backgroundColor)}
         />
       ))}
@@ -47,12 +46,12 @@ export function TranslationOverlay({ scan, scale, highlightedIndex }: Props): Re
   );
 }
 
-type BoxProps = { block: PhotoBlock; color: string; edgeOpacity?: number };
+type BoxProps = { block: PhotoBlock; color: string; isHighlighted?: boolean };
 
-function Box({ block, color, edgeOpacity = SOFT_EDGE_OPACITY }: BoxProps): ReactNode {
+function Box({ block, color, isHighlighted }: BoxProps): ReactNode {
   const center = getBlockCenter(block);
-  const lineHeight = block.h / block.lineCount;
-  const margin = lineHeight * SIDE_MARGIN_RATIO;
+  const lineHeight = getLineHeight(block);
+  const margin = isHighlighted ? lineHeight * HIGHLIGHT_MARGIN_RATIO : 0;
 
   return (
     <Rect
@@ -65,36 +64,27 @@ function Box({ block, color, edgeOpacity = SOFT_EDGE_OPACITY }: BoxProps): React
       fill={color}
       stroke={color}
       strokeWidth={lineHeight * SOFT_EDGE_RATIO}
-      strokeOpacity={edgeOpacity}
+      strokeOpacity={isHighlighted ? 1 : SOFT_EDGE_OPACITY}
     />
   );
 }
 
-type BoxTextProps = {
-  block: PhotoBlock;
-  language: LangCode;
-  scale: number;
-  textAlign?: "left" | "center";
-  color: string;
-};
+type BoxTextProps = { scan: PhotoScan; block: PhotoBlock; scale: number; color: string };
 
-const BoxText = memo(function BoxText({ block, language, scale, textAlign, color }: BoxTextProps): ReactNode {
+const BoxText = memo(function BoxText({ scan, block, scale, color }: BoxTextProps): ReactNode {
   const { translated, lineCount } = block;
   if (translated === null) return null;
 
   const frame = { left: block.x * scale, top: block.y * scale, width: block.w * scale, height: block.h * scale };
-  const fontSize = fitFontSize(translated, frame, (frame.height / lineCount) * FONT_SIZE_RATIO);
+  const fontSize = fitFontSize(translated, frame, getTypicalLineHeight(block, scan.blocks) * scale * FONT_SIZE_RATIO);
   const lineHeight = fontSize * LINE_HEIGHT_RATIO;
   const { label, price } = lineCount === 1 ? splitTrailingPrice(translated) : { label: translated };
-  const textProps = { language, weight: "semibold", allowFontScaling: false } as const;
+  const textAlign = price ? "left" : getTextAlignment(block, scan.blocks);
+  const textProps = { language: scan.targetLang, weight: "semibold", allowFontScaling: false } as const;
 
   return (
     <View style={[styles.boxText, frame, { transform: [{ rotate: `${block.angle}deg` }] }]}>
-      <Text
-        {...textProps}
-        adjustsFontSizeToFit
-        style={[styles.label, { color, fontSize, lineHeight, textAlign: price ? "left" : textAlign }]}
-      >
+      <Text {...textProps} style={[styles.label, { color, fontSize, lineHeight, textAlign }]}>
         {label}
       </Text>
       {price ? (

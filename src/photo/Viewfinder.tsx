@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderWidth: 3,
     borderColor: "rgba(255, 255, 255, 0.65)",
-    borderRadius: radius.sheet - spacing.md,
+    borderRadius: radius.field,
   },
   hint: {
     paddingHorizontal: spacing.lg,

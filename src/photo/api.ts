@@ -5,8 +5,8 @@ import { waitForTimeout } from "../audio/waitForTimeout";
 import type { UploadFile } from "../services/fileStorage";
 import { countTranslatedBlocks, type PhotoScan } from "./scans";
 
-export const POLL_INTERVAL_MS = 500;
-export const MAX_POLL_ATTEMPTS = 3;
+const POLL_INTERVAL_MS = 500;
+const MAX_POLL_ATTEMPTS = 3;
 /** Longer than the server needs to hand the scan of a dead worker to another one. */
 export const PROGRESS_TIMEOUT_MS = 150_000;
 

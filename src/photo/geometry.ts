@@ -3,6 +3,8 @@ import type { PhotoBlock } from "./scans";
 export type Point = { x: number; y: number };
 export type Size = { width: number; height: number };
 
+const LINE_HEIGHT_TOLERANCE = 0.2;
+
 export function getBlockCenter({ x, y, w, h }: PhotoBlock): Point {
   return { x: x + w / 2, y: y + h / 2 };
 }
@@ -37,4 +39,18 @@ export function getTextAlignment(block: PhotoBlock, blocks: PhotoBlock[]): "left
     return other !== block && Math.abs(indent) < block.h / 2;
   });
   return block.lineCount > 1 || sharesLeftEdge ? "left" : "center";
+}
+
+export function getLineHeight(block: PhotoBlock): number {
+  return block.h / block.lineCount;
+}
+
+/** The median of the line heights near that of `block`: boxes of one printed size differ with their letters. */
+export function getTypicalLineHeight(block: PhotoBlock, blocks: PhotoBlock[]): number {
+  const lineHeight = getLineHeight(block);
+  const similarHeights = blocks
+    .map(getLineHeight)
+    .filter((height) => Math.abs(height / lineHeight - 1) < LINE_HEIGHT_TOLERANCE)
+    .sort((first, second) => first - second);
+  return similarHeights[Math.floor(similarHeights.length / 2)] ?? lineHeight;
 }

@@ -9,17 +9,16 @@ const CHARACTER_WIDTHS: [RegExp, number][] = [
   [/\p{Mn}/u, 0],
   [/[\s.,:;!'’|ijlI]/, 0.3],
   [/[frt()[\]-]/, 0.4],
-  [/[\u3000-\ud7af\uff00-\uffef]/, 1],
+  [/[—…\u2100-\ud7af\uff00-\uffef]/, 1],
   [/[mwMWжмфшщыю%@]/, 0.86],
   [/\p{Lu}/u, 0.7],
 ];
 const DEFAULT_CHARACTER_WIDTH = 0.6;
 /** A word, or one character of a script that wraps without spaces, with any white space after it. */
 const UNBREAKABLE_RUN = /(?:[^\s\u0e00-\u0e7f\u3000-\u9fff]+|\S)\s*/g;
-const TRAILING_PRICE = /^(.*\p{L}.*?)[\s,]+(\p{Sc} ?\d[\d.,]*|\d[\d.,]* ?\p{Sc}|\d+[.,]\d\d)$/u;
+const TRAILING_PRICE = /^(.*\p{L}.*?)[\s,]+(\p{Sc} ?\d[\d.,]*|\d[\d.,]* ?\p{Sc}|-?\d+[.,]\d\d)$/u;
 
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
-const DISPLAY_GAMMA = 2.2;
 /** Black and white have the same contrast with a colour of this luminance. */
 const MIDDLE_LUMINANCE = 0.179;
 
@@ -59,11 +58,15 @@ export function splitTrailingPrice(text: string): { label: string; price?: strin
   return { label, price };
 }
 
+function linearizeSrgb(value: number): number {
+  return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+}
+
 /** `backgroundColor` has the form #rrggbb. */
 export function getContrastingColor(backgroundColor: string): string {
   const luminance = LUMINANCE_WEIGHTS.reduce((total, weight, channelIndex) => {
     const channel = parseInt(backgroundColor.slice(1 + 2 * channelIndex, 3 + 2 * channelIndex), 16);
-    return total + weight * (channel / 255) ** DISPLAY_GAMMA;
+    return total + weight * linearizeSrgb(channel / 255);
   }, 0);
   return luminance > MIDDLE_LUMINANCE ? "#000000" : "#ffffff";
 }

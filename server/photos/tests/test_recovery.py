@@ -27,6 +27,15 @@ def fail_once_after_first_block(engine, error):
     engine.translate_blocks.side_effect = translate_blocks
 
 
+def reject_texts(engine, rejected_texts):
+    def translate_blocks(texts, **kwargs):
+        if set(texts) & set(rejected_texts):
+            raise InvalidModelOutputError
+        return DEFAULT
+
+    engine.translate_blocks.side_effect = translate_blocks
+
+
 def run_during_recognition(engine, action):
     def run_ocr(*args):
         action()
@@ -112,14 +121,32 @@ def test_unexpected_error_fails_the_scan(engine):
     assert get_outcome() == (ScanStatus.FAILED, "server_error")
 
 
+def test_one_untranslatable_line_keeps_its_text(engine):
+    reject_texts(engine, [MENU_LINES[1]])
+
+    create_processed_scan()
+
+    assert get_translations()[1:3] == [MENU_LINES[1], f"[en] {MENU_LINES[2]}"]
+
+
+@pytest.mark.parametrize("rejected_texts", [MENU_LINES, MENU_LINES[3:]])
+def test_repeated_invalid_output_fails_the_scan(engine, rejected_texts):
+    reject_texts(engine, rejected_texts)
+
+    create_processed_scan()
+
+    assert get_outcome() == (ScanStatus.FAILED, "translation_failed")
+
+
 def test_retry_continues_a_failed_scan(api_client, post_scan, engine):
-    fail_once_after_first_block(engine, InvalidModelOutputError)
-    failed_scan = post_scan().json()
+    reject_texts(engine, MENU_LINES)
+    scan_id = post_scan().json()["id"]
+    reject_texts(engine, [])
 
-    scan = api_client.post(f"/scans/{failed_scan['id']}/retry").json()
+    api_client.post(f"/scans/{scan_id}/retry")
 
-    assert (failed_scan["errorCode"], scan["errorCode"]) == ("translation_failed", None)
-    assert get_translations() == RESUMED_TRANSLATIONS
+    assert get_outcome() == (ScanStatus.COMPLETED, None)
+    engine.run_ocr.assert_called_once()
 
 
 def test_duplicate_task_leaves_a_claimed_scan_alone(engine):
