@@ -11,7 +11,7 @@ import { Pressable } from "../ui/Pressable";
 import { Text } from "../ui/Text";
 import { radius, spacing } from "../ui/theme";
 import { createThemedStyles } from "../ui/useTheme";
-import type { PhotoBlock, PhotoScan } from "./scans";
+import { isScanPending, type PhotoBlock, type PhotoScan } from "./scans";
 
 const SCROLL_MARGIN = 64;
 
@@ -65,7 +65,7 @@ function BlockRow({ scan, block, onSpeak }: { scan: PhotoScan; block: PhotoBlock
   if (block.translated === null) {
     return (
       <View style={styles.row}>
-        <View style={styles.skeletonLine} />
+        {isScanPending(scan) && <View style={styles.skeletonLine} />}
         {original}
       </View>
     );

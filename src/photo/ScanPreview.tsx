@@ -42,7 +42,9 @@ export function ScanPreview({ job, imageUri, scan, error }: ScanJobState & { job
   }
   return (
     <>
-      <PhotoFrame>{imageUri ? <Image source={{ uri: imageUri }} style={StyleSheet.absoluteFill} /> : null}</PhotoFrame>
+      <PhotoFrame>
+        {imageUri ? <Image source={{ uri: imageUri }} resizeMode="contain" style={StyleSheet.absoluteFill} /> : null}
+      </PhotoFrame>
       <View style={styles.status}>
         {scan?.status === "language_uncertain" ? (
           <ScanLanguageButton job={job} scan={scan} />

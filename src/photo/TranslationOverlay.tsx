@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import type { LangCode } from "../api/types";
 import { Text } from "../ui/Text";
 import { useColors } from "../ui/useTheme";
 import { getBlockCenter, getLineHeight, getTextAlignment, getTypicalLineHeight } from "./geometry";
@@ -22,28 +21,31 @@ type Props = { scan: PhotoScan; scale: number; highlightedIndex: number | null }
 export function TranslationOverlay({ scan, scale, highlightedIndex }: Props): ReactNode {
   const colors = useColors();
   const highlightedBlock = scan.blocks.find((block, index) => index === highlightedIndex && block.translated);
+  const coveredBlocks = scan.blocks.filter((block) => block === highlightedBlock || isChangedByTranslation(block));
 
   return (
     <View aria-hidden style={styles.overlay}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${scan.imageWidth} ${scan.imageHeight}`}>
-        {scan.blocks.map(
-          (block, index) =>
-            block.translated !== null && <Box key={index} block={block} color={block.backgroundColor} />,
-        )}
+        {coveredBlocks.map((block, index) => (
+          <Box key={index} block={block} color={block.backgroundColor} />
+        ))}
         {highlightedBlock && <Box block={highlightedBlock} color={colors.primary} isHighlighted />}
       </Svg>
-      {scan.blocks.map((block, index) => (
+      {coveredBlocks.map((block, index) => (
         <BoxText
           key={index}
           block={block}
           scan={scan}
           scale={scale}
-
           color={block === highlightedBlock ? colors.onPrimary : getContrastingColor(block.backgroundColor)}
         />
       ))}
     </View>
   );
+}
+
+function isChangedByTranslation({ text, translated }: PhotoBlock): boolean {
+  return translated !== null && translated !== text;
 }
 
 type BoxProps = { block: PhotoBlock; color: string; isHighlighted?: boolean };
