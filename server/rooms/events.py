@@ -4,7 +4,7 @@ import json
 
 from rest_framework import serializers
 
-from config.errors import InvalidRequestError, get_error_codes
+from config.errors import get_error_codes
 from config.fields import NormalizedTextField
 from rooms.models import MAX_CLIENT_ID_LENGTH
 from rooms.serializers import MessageSerializer, RoomPositionSerializer
@@ -95,10 +95,9 @@ def encode_event(event_type: str, **fields: object) -> str:
 
 
 def decode_event(frame: str) -> dict[str, object]:
+    """Return an event with no `type` when `frame` is not a JSON object."""
     try:
         event = json.loads(frame)
-    except (ValueError, RecursionError) as error:
-        raise InvalidRequestError("frame is not valid JSON text") from error
-    if not isinstance(event, dict):
-        raise InvalidRequestError(f"frame must be a JSON object, not {type(event).__name__}")
-    return event
+    except (ValueError, RecursionError):
+        return {}
+    return event if isinstance(event, dict) else {}

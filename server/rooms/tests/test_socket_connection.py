@@ -38,11 +38,12 @@ async def test_revoking_token_keeps_other_devices_socket_open(open_socket, user)
     assert (await other_socket.exchange_heartbeat())["type"] == "heartbeat_ack"
 
 
-async def test_heartbeat_closes_socket_after_lost_revocation_push(open_socket, user):
-    socket = await open_socket(user)
-    await user.device_tokens.all().adelete()
+@pytest.mark.parametrize("event", [{"type": "heartbeat"}, {"type": "send"}, "malformed"])
+async def test_any_frame_closes_socket_after_lost_revocation_push(open_socket, member, event):
+    socket = await open_socket(member)
+    await member.device_tokens.all().adelete()
 
-    await socket.send_event({"type": "heartbeat"})
+    await socket.send_event(event)
 
     assert await socket.receive_close_code() == CLOSE_CODE_NOT_AUTHENTICATED
 
