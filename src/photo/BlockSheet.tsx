@@ -14,7 +14,7 @@ import { Text } from "../ui/Text";
 import { copyText } from "../ui/textSharing";
 import { spacing } from "../ui/theme";
 import type { PhotoScan } from "./scans";
-import type { ReadAloud } from "./useReadAloud";
+import type { ReadAloud } from "../translation/useReadAloud";
 
 type Props = { scan: PhotoScan; blockIndex: number; readAloud: ReadAloud; onClose: () => void };
 
@@ -41,7 +41,7 @@ export function BlockSheet({ scan, blockIndex, readAloud, onClose }: Props): Rea
         <Button
           label={t(isReading ? "speech.stop" : "speech.readAloud")}
           icon={isReading ? StopIcon : SpeakerHighIcon}
-          onPress={isReading ? readAloud.pauseReading : () => readAloud.startReading(blockIndex, "singleBlock")}
+          onPress={isReading ? readAloud.pauseReading : () => readAloud.startReading(blockIndex, "single")}
           style={styles.speakButton}
         />
         <IconButton label={t("common.copy")} icon={CopyIcon} iconWeight="bold" onPress={() => copyText(translated)} />

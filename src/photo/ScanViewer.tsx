@@ -1,4 +1,3 @@
-import { useKeepAwake } from "expo-keep-awake";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { CropIcon } from "phosphor-react-native/src/icons/Crop";
 import { type ReactNode, useState } from "react";
@@ -12,10 +11,10 @@ import { copyText } from "../ui/textSharing";
 import { spacing } from "../ui/theme";
 import { BlockList } from "./BlockList";
 import { BlockSheet } from "./BlockSheet";
-import { ReadAloudBar } from "./ReadAloudBar";
+import { ReadAloudBar } from "../translation/ReadAloudBar";
 import { ScanImage } from "./ScanImage";
-import { formatScanText, type PhotoScan } from "./scans";
-import { useReadAloud } from "./useReadAloud";
+import { formatScanText, getSpokenBlock, isScanPending, type PhotoScan } from "./scans";
+import { useReadAloud } from "../translation/useReadAloud";
 
 const SCAN_VIEWS = ["translated", "original", "text"] as const;
 type ScanView = (typeof SCAN_VIEWS)[number];
@@ -46,9 +45,8 @@ export function ScanViewer({
   const defaultView = useScreenReader(({ isEnabled }) => (isEnabled ? "text" : "translated"));
   const [view = defaultView, setView] = useState<ScanView>();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const readAloud = useReadAloud(scan);
-  // iOS stops speech when the screen locks, which would cut a long letter short.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const passages = scan.blocks.map((_, blockIndex) => getSpokenBlock(scan, blockIndex));
+  const readAloud = useReadAloud(passages, isScanPending(scan));
 
   return (
     <View style={styles.viewer}>
@@ -62,8 +60,8 @@ export function ScanViewer({
       {view === "text" ? (
         <BlockList
           scan={scan}
-          highlightedIndex={readAloud.blockIndex}
-          onSpeakBlock={(blockIndex) => readAloud.startReading(blockIndex, "singleBlock")}
+          highlightedIndex={readAloud.passageIndex}
+          onSpeakBlock={(blockIndex) => readAloud.startReading(blockIndex, "single")}
           footer={<TextFooter scan={scan}>{textAction}</TextFooter>}
         />
       ) : (
@@ -72,17 +70,13 @@ export function ScanViewer({
           imageUri={imageUri}
           rotationDegrees={imageRotationDegrees}
           hasOverlay={view === "translated"}
-          highlightedIndex={selectedIndex ?? readAloud.blockIndex}
+          highlightedIndex={selectedIndex ?? readAloud.passageIndex}
           onSelectBlock={setSelectedIndex}
         />
       )}
       <View style={styles.controls}>
         {status}
-        {scan.blocks.length > 0 && (
-          <ReadAloudBar readAloud={readAloud} blockCount={scan.blocks.length}>
-            {barAction}
-          </ReadAloudBar>
-        )}
+        {scan.blocks.length > 0 && <ReadAloudBar readAloud={readAloud}>{barAction}</ReadAloudBar>}
       </View>
       {selectedIndex !== null && (
         <BlockSheet

@@ -12,25 +12,25 @@ import { spacing } from "../ui/theme";
 import { useIsNarrowLayout } from "../ui/useIsNarrowLayout";
 import type { ReadAloud } from "./useReadAloud";
 
-type Props = { readAloud: ReadAloud; blockCount: number; children?: ReactNode };
+type Props = { readAloud: ReadAloud; children?: ReactNode };
 
-export function ReadAloudBar({ readAloud, blockCount, children }: Props): ReactNode {
+export function ReadAloudBar({ readAloud, children }: Props): ReactNode {
   const { t } = useTranslation();
   const isNarrowLayout = useIsNarrowLayout();
-  const { blockIndex, isReading } = readAloud;
-  const hasStarted = blockIndex !== null;
+  const { passageIndex, passageCount, isReading } = readAloud;
+  const hasStarted = passageIndex !== null;
   const playLabel = t(hasStarted ? "common.continue" : "speech.readAloud");
-  const actionLabel = isReading ? t("photo.pause") : playLabel;
-  const positionLabel = t("photo.readingPosition", { position: (blockIndex ?? 0) + 1, total: blockCount });
+  const actionLabel = isReading ? t("speech.pause") : playLabel;
+  const positionLabel = t("speech.readingPosition", { position: (passageIndex ?? 0) + 1, total: passageCount });
 
   return (
     <ActionBar>
       {hasStarted && (
         <IconButton
-          label={t("photo.previous")}
+          label={t("speech.previous")}
           icon={SkipBackIcon}
           hasSurface={false}
-          onPress={() => readAloud.startReading(Math.max(blockIndex - 1, 0))}
+          onPress={() => readAloud.startReading(Math.max(passageIndex - 1, 0))}
         />
       )}
       <Button
@@ -43,11 +43,11 @@ export function ReadAloudBar({ readAloud, blockCount, children }: Props): ReactN
       />
       {hasStarted && (
         <IconButton
-          label={t("photo.next")}
+          label={t("speech.next")}
           icon={SkipForwardIcon}
           hasSurface={false}
-          disabled={blockIndex === blockCount - 1}
-          onPress={() => readAloud.startReading(blockIndex + 1)}
+          disabled={passageIndex === passageCount - 1}
+          onPress={() => readAloud.startReading(passageIndex + 1)}
         />
       )}
       {!(hasStarted && isNarrowLayout) && children}
