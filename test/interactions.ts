@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import type { Utterance } from "../src/api/types";
 import { buildUtterance } from "./factories";
@@ -11,6 +11,12 @@ export function mockTranslation(overrides: Partial<Utterance> = {}): RequestFiel
     "/utterances",
     respondWithJson({ status: "translated", utterance: buildUtterance(overrides) }),
   );
+}
+
+/** Waits for an enabled button and presses it. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole("button", { name, disabled: false });
+  await act(async () => void fireEvent.press(button));
 }
 
 /** Activates a button as a screen reader does. */

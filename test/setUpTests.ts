@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { onlineManager } from "@tanstack/react-query";
-import { cleanup, configure } from "@testing-library/react-native";
+import { notifyManager, onlineManager } from "@tanstack/react-query";
+import { act, cleanup, configure } from "@testing-library/react-native";
 import { clearAccount } from "../src/api/account";
 import { queryClient } from "../src/api/queryClient";
 import { stopSpeech } from "../src/audio/audioArbiter";
@@ -26,6 +26,9 @@ queryClient.setDefaultOptions({
   queries: { ...queries, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
 });
+
+// A background query can settle at any point of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeAll(() => mockServer.listen({ onUnhandledRequest: "error" }));
 

@@ -11,11 +11,10 @@ import { LanguageField } from "../translation/LanguageField";
 import { Button } from "../ui/Button";
 import { ErrorMessage } from "../ui/ErrorMessage";
 import { IconBadge } from "../ui/IconBadge";
-import { Row } from "../ui/Row";
 import { RowGroup } from "../ui/RowGroup";
 import { Screen } from "../ui/Screen";
 import { ScrollContent } from "../ui/ScrollContent";
-import { Switch } from "../ui/Switch";
+import { SwitchRow } from "../ui/SwitchRow";
 import { Text } from "../ui/Text";
 import { TextField } from "../ui/TextField";
 import { spacing } from "../ui/theme";
@@ -35,7 +34,18 @@ export function ProfileSetupScreen(): ReactNode {
     if (isNameValid) mutate({ displayName, homeLanguage, audioMode });
   }
 
-  const audioModeCard = <AudioModeCard isOn={audioMode} onChange={setAudioMode} />;
+  const audioModeCard = (
+    <RowGroup>
+      <SwitchRow
+        label={t("profileSetup.audioMode")}
+        description={t("profileSetup.audioModeDescription")}
+        leading={<IconBadge icon={EarIcon} />}
+        isOn={audioMode}
+        onChange={setAudioMode}
+        style={styles.audioModeRow}
+      />
+    </RowGroup>
+  );
   const footer = (
     <>
       {error && <ErrorMessage message={getErrorMessage(error)} />}
@@ -73,25 +83,6 @@ export function ProfileSetupScreen(): ReactNode {
         {!isScreenReaderEnabled && audioModeCard}
       </ScrollContent>
     </Screen>
-  );
-}
-
-function AudioModeCard({ isOn, onChange }: { isOn: boolean; onChange: (isOn: boolean) => void }): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <RowGroup>
-      <Row
-        role="switch"
-        aria-checked={isOn}
-        label={t("profileSetup.audioMode")}
-        description={t("profileSetup.audioModeDescription")}
-        leading={<IconBadge icon={EarIcon} />}
-        trailing={<Switch isOn={isOn} />}
-        onPress={() => onChange(!isOn)}
-        style={styles.audioModeRow}
-      />
-    </RowGroup>
   );
 }
 
