@@ -22,6 +22,9 @@ test("a new Dutch user reaches an empty app", { tag: "@acceptance-1" }, async ({
     await expect(getButton(page, translateToDutch(`home.${feature}.title`))).toBeVisible();
   await getButton(page, translateToDutch("home.rooms.title")).click();
   await expect(page.getByText(translateToDutch("rooms.list.emptyTitle"))).toBeVisible();
+  await getButton(page, translateToDutch("common.back")).click();
+  await getButton(page, translateToDutch("home.history")).click();
+  await expect(page.getByText(translateToDutch("history.emptyTitle"))).toBeVisible();
 });
 
 test("every Home tile has a name and a role, in visual order", { tag: "@acceptance-10" }, async ({ page, t }) => {

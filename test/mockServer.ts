@@ -4,8 +4,11 @@ import type { Schemas } from "../src/api/types";
 
 export const API_URL = "http://127.0.0.1:8000";
 
-/** Every signed-in screen loads the room list, so it is empty unless a test mocks it. */
-export const mockServer = setupServer(http.get(`${API_URL}/rooms`, () => HttpResponse.json([])));
+/** Every signed-in screen loads the rooms and the saved sessions, so both are empty unless a test mocks them. */
+export const mockServer = setupServer(
+  http.get(`${API_URL}/rooms`, () => HttpResponse.json([])),
+  http.get(`${API_URL}/sessions`, () => HttpResponse.json({ results: [], nextCursor: null })),
+);
 
 // axios recognises React Native's FormData by this method, and only then lets the platform set the boundary.
 Object.assign(FormData.prototype, { getParts: () => [] });

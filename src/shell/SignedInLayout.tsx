@@ -5,6 +5,7 @@ import { PROFILE_QUERY_OPTIONS } from "../api/profile";
 import { resumeUploads } from "../listen/uploadQueue";
 import { PendingInviteSheet } from "../rooms/invite/PendingInviteSheet";
 import { useRoomSync } from "../rooms/sync/useRoomSync";
+import { useOfflineSessionSync } from "../history/sessionQueries";
 import { AppStack } from "./AppStack";
 
 export function SignedInLayout(): ReactNode {
@@ -17,6 +18,7 @@ function SignedInStack(): ReactNode {
   useQuery({ ...PROFILE_QUERY_OPTIONS, notifyOnChangeProps: [] });
   useEffect(() => resumeUploads(), []);
   useRoomSync();
+  useOfflineSessionSync();
 
   return (
     <>

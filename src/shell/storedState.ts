@@ -3,6 +3,7 @@ import { persistQueryClientRestore, persistQueryClientSubscribe } from "@tanstac
 import { loadAccount, useAccount } from "../api/account";
 import { useUnsentProfileChanges } from "../api/profile";
 import { queryClient, queryPersistence } from "../api/queryClient";
+import { useOfflineSessions } from "../history/offlineSessions";
 import { getDeviceLanguage, setInterfaceLanguage } from "../i18n/i18n";
 import { listenStorage } from "../listen/listenSession";
 import { useDrafts } from "../rooms/sync/drafts";
@@ -18,6 +19,7 @@ const ACCOUNT_STORES: Pick<PersistedStore<object>, "loadState" | "resetState">[]
   listenStorage,
   useOutbox,
   useDrafts,
+  useOfflineSessions,
 ];
 
 export async function loadStoredState(): Promise<void> {
