@@ -1,41 +1,31 @@
 import type { LangCode } from "../api/types";
-import audioMode from "./locales/en.audioMode.json";
-import history from "./locales/en.history.json";
-import core from "./locales/en.json";
-import listen from "./locales/en.listen.json";
-import photo from "./locales/en.photo.json";
-import rooms from "./locales/en.rooms.json";
-import settings from "./locales/en.settings.json";
-
-const english = { ...core, rooms, photo, listen, history, settings, audioMode };
+import type english from "./locales/en.json";
 
 export type Catalog = typeof english;
 
+/** Metro evaluates a module on its first `require`, so only the catalogs in use are parsed. */
 export const CATALOG_LOADERS: Record<LangCode, () => Catalog> = {
-  en: () => english,
-  nl: () => english,
-  vi: () => ({
-    ...english,
-    conversation: { ...core.conversation, speakOwnLanguage: "Nói tiếng Việt", typeInOwnLanguage: "Nhập tiếng Việt" },
-  }),
-  fr: () => english,
-  de: () => english,
-  es: () => english,
-  pt: () => english,
-  zh: () => english,
-  ja: () => english,
-  ko: () => english,
-  th: () => english,
-  id: () => english,
-  pl: () => english,
-  ro: () => english,
-  uk: () => english,
-  hu: () => english,
-  ru: () => english,
-  bg: () => english,
-  lv: () => english,
-  tr: () => english,
-  it: () => english,
-  ca: () => english,
-  hy: () => english,
+  en: () => require("./locales/en.json"),
+  nl: () => require("./locales/nl.json"),
+  vi: () => require("./locales/vi.json"),
+  fr: () => require("./locales/fr.json"),
+  de: () => require("./locales/de.json"),
+  es: () => require("./locales/es.json"),
+  pt: () => require("./locales/pt.json"),
+  zh: () => require("./locales/zh.json"),
+  ja: () => require("./locales/ja.json"),
+  ko: () => require("./locales/ko.json"),
+  th: () => require("./locales/th.json"),
+  id: () => require("./locales/id.json"),
+  pl: () => require("./locales/pl.json"),
+  ro: () => require("./locales/ro.json"),
+  uk: () => require("./locales/uk.json"),
+  hu: () => require("./locales/hu.json"),
+  ru: () => require("./locales/ru.json"),
+  bg: () => require("./locales/bg.json"),
+  lv: () => require("./locales/lv.json"),
+  tr: () => require("./locales/tr.json"),
+  it: () => require("./locales/it.json"),
+  ca: () => require("./locales/ca.json"),
+  hy: () => require("./locales/hy.json"),
 };
