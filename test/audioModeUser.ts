@@ -47,7 +47,8 @@ export async function collectSpeech(action: () => unknown): Promise<string[]> {
   fakeDevice.spokenTexts = [];
   await act(async () => void action());
   await waitFor(() => expect(isWaitingForUser()).toBe(true));
-  return [...fakeDevice.spokenTexts];
+  // Whether the app says "Working" depends on the speed of the machine.
+  return fakeDevice.spokenTexts.filter((text) => text !== i18n.t("common.working"));
 }
 
 export async function startAudioMode(profile: Partial<Profile> = {}, path = "/"): Promise<string[]> {

@@ -36,6 +36,27 @@ it("answers at the end of speech, without a tap", async () => {
   await waitFor(() => expect(fakeDevice.spokenTexts).toContain("Into which language?"));
 });
 
+it("ignores a tap that arrives just after the end of speech", async () => {
+  mockEndpoint("post", "/transcriptions", respondWithJson({ text: "Translate." }));
+  await startAudioMode();
+  await waitFor(() => expect(fakeRecorder.getStatus.mock.calls.length).toBeGreaterThan(2));
+  impactAsync.mockImplementationOnce(async () => fireEvent.press(getAudioModeButton()));
+
+  fakeMicrophone.decibels = -60;
+
+  await waitFor(() => expect(fakeDevice.spokenTexts).toContain("Into which language?"));
+});
+
+it("listens on a tap that comes while it is still asking for one", async () => {
+  prolongSpeech("Tap when you are ready.");
+  await startAudioMode();
+  await sayAloud("And now the weather", "Rain in the north");
+
+  await tapScreen();
+
+  expect(fakeMicrophone.isOpen).toBe(true);
+});
+
 it("closes the microphone when nothing is said", async () => {
   jest.useFakeTimers({ advanceTimers: true });
   fakeMicrophone.decibels = -60;

@@ -6,6 +6,7 @@ import { type ReactNode, useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useScreenReader } from "../audio/screenReader";
 import { useWorkingNotice } from "../audio/useWorkingNotice";
 import { useInterfaceLanguage } from "../i18n/i18n";
 import { getServices } from "../services/services";
@@ -13,6 +14,7 @@ import { Icon } from "../ui/Icon";
 import { Pressable } from "../ui/Pressable";
 import { Text } from "../ui/Text";
 import { spacing, tones } from "../ui/theme";
+import { useIsNarrowLayout } from "../ui/useIsNarrowLayout";
 import { useColors, useColorScheme } from "../ui/useTheme";
 import type { StepState } from "./dialogue/dialogue";
 import { getCommandNames } from "./matching/vocabulary";
@@ -36,7 +38,9 @@ export function AudioModeScreen(): ReactNode {
   const commandNames = getCommandNames(useInterfaceLanguage());
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isNarrowLayout = useIsNarrowLayout();
   const isFocused = useIsFocused();
+  const isScreenReaderEnabled = useScreenReader((screenReader) => screenReader.isEnabled);
   const buttonRef = useRef<View>(null);
   const { view, level, cameraProps, handleTap, handleEscape, exitAudioMode } = useAudioMode();
   const { state } = view;
@@ -44,8 +48,8 @@ export function AudioModeScreen(): ReactNode {
 
   useFocusEffect(
     useCallback(() => {
-      if (buttonRef.current) getServices().screenReader.focusView(buttonRef.current);
-    }, []),
+      if (isScreenReaderEnabled && buttonRef.current) getServices().screenReader.focusView(buttonRef.current);
+    }, [isScreenReaderEnabled]),
   );
 
   return (
@@ -73,7 +77,7 @@ export function AudioModeScreen(): ReactNode {
         </View>
         <View aria-hidden style={styles.body}>
           <StateGraphic state={state} level={level} cameraProps={cameraProps} />
-          <Text variant="display" color={foreground} style={styles.text}>
+          <Text variant="display" color={foreground} style={[styles.text, !isNarrowLayout && styles.largeTitle]}>
             {view.title ?? t(`audioMode.states.${state}.title`)}
           </Text>
           <Text
@@ -108,6 +112,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   button: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.xl },
   header: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.sm },
-  body: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.xl },
+  body: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.lg },
   text: { alignSelf: "stretch", textAlign: "center" },
+  largeTitle: { fontSize: 42, lineHeight: 58 },
 });

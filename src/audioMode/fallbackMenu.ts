@@ -11,8 +11,8 @@ import { sayPrompt, sayResult, speakResult } from "./dialogue/speaking";
 import { chooseByTap, offerOption } from "./dialogue/tapMenu";
 import { runWork } from "./dialogue/waiting";
 
-/** What the user can still do by tapping when speech cannot be heard. */
-export async function runFallbackMenu(dialogue: Dialogue, { reason }: SpeechInputError): Promise<void> {
+/** What the user can still do by tapping when speech cannot be heard. Resolves to whether an option was picked. */
+export async function runFallbackMenu(dialogue: Dialogue, { reason }: SpeechInputError): Promise<boolean> {
   const openSettings =
     reason === "microphoneDenied" ? getServices().system.openSettings : () => router.navigate("/settings");
 
@@ -22,7 +22,8 @@ export async function runFallbackMenu(dialogue: Dialogue, { reason }: SpeechInpu
     { label: "common.openSettings", runOption: openSettings },
     { label: "audioMode.menu.exit", runOption: () => runExit(dialogue) },
   ]);
-  await (option ? option.runOption() : sayPrompt(dialogue, "audioMode.tapToRetry"));
+  await option?.runOption();
+  return option !== null;
 }
 
 export async function offerCameraSettings(dialogue: Dialogue): Promise<void> {

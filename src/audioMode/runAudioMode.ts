@@ -22,7 +22,7 @@ import {
 } from "./dialogue/errors";
 import { hearUtterance, requireSpeechInput } from "./dialogue/hearing";
 import { MAX_UNRECOGNIZED_COUNT } from "./dialogue/questions";
-import { sayError, sayPrompt, sayResult } from "./dialogue/speaking";
+import { type PromptKey, sayError, sayPrompt, sayResult } from "./dialogue/speaking";
 import { waitForTap } from "./dialogue/waiting";
 import { offerCameraSettings, runFallbackMenu } from "./fallbackMenu";
 import { matchCommand, matchCommandWithLanguage } from "./matching/matchSpeech";
@@ -64,7 +64,7 @@ export async function askForCommand(dialogue: Dialogue): Promise<unknown> {
 async function hearCommand(dialogue: Dialogue, attemptNumber = 1): Promise<unknown> {
   await requireSpeechInput(dialogue);
   const text = await hearUtterance(dialogue, "command", dialogue.language);
-  if (text === null) return sayPrompt(dialogue, "audioMode.tapWhenReady");
+  if (text === null) return askForTap(dialogue, "audioMode.tapWhenReady");
 
   const { homeLanguage } = getProfile();
   const command = matchCommand(text, homeLanguage);
@@ -85,7 +85,16 @@ async function hearCommand(dialogue: Dialogue, attemptNumber = 1): Promise<unkno
 
   await sayPrompt(dialogue, "audioMode.unknownCommand");
   if (attemptNumber < MAX_UNRECOGNIZED_COUNT) return hearCommand(dialogue, attemptNumber + 1);
-  return sayPrompt(dialogue, "audioMode.tapWhenReady");
+  return askForTap(dialogue, "audioMode.tapWhenReady");
+}
+
+/** A tap during `prompt` is already the tap that it asks for. */
+async function askForTap(dialogue: Dialogue, prompt: PromptKey): Promise<void> {
+  if ((await sayPrompt(dialogue, prompt)) === "interrupted") await hearCommand(dialogue);
+}
+
+async function offerFallbacks(dialogue: Dialogue, error: SpeechInputError): Promise<void> {
+  if (!(await runFallbackMenu(dialogue, error))) await askForTap(dialogue, "audioMode.tapToRetry");
 }
 
 async function runTask(dialogue: Dialogue, task: Task): Promise<void> {
@@ -101,7 +110,7 @@ function handleTaskError(dialogue: Dialogue, error: unknown): Promise<unknown> {
   if (error instanceof StopRequestedError) return sayPrompt(dialogue, "audioMode.stopped");
   if (error instanceof WorkCancelledError) return sayPrompt(dialogue, "audioMode.cancelled");
   if (error instanceof ExitRequestedError) return runExit(dialogue);
-  if (error instanceof SpeechInputError) return runTask(dialogue, () => runFallbackMenu(dialogue, error));
+  if (error instanceof SpeechInputError) return runTask(dialogue, () => offerFallbacks(dialogue, error));
   if (!(error instanceof CameraError)) return sayError(dialogue, error);
   return error.reason === "denied" ? offerCameraSettings(dialogue) : sayResult(dialogue, "photo.cameraFailed");
 }

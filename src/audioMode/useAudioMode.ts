@@ -21,13 +21,20 @@ type AudioMode = {
   exitAudioMode: () => void;
 };
 
+/** Keeps the waveform recognizable in silence. */
+const MIN_WAVEFORM_LEVEL = 0.3;
+
 /** Runs the dialogue while the screen has focus. */
 export function useAudioMode(): AudioMode {
   const [view, setView] = useState<StepView>({ state: "speaking" });
   const { camera, cameraProps } = useDialogueCamera();
   const recorder = useClipRecorder();
-  const level = useSharedValue(0);
-  const [devices] = useState({ camera, recorder, showLevel: (inputLevel: number) => level.set(inputLevel) });
+  const level = useSharedValue(MIN_WAVEFORM_LEVEL);
+  const [devices] = useState({
+    camera,
+    recorder,
+    showLevel: (inputLevel: number) => level.set(Math.max(MIN_WAVEFORM_LEVEL, inputLevel)),
+  });
   const runnerRef = useRef<StepRunner | null>(null);
   const dialogueEndRef = useRef(Promise.resolve());
 

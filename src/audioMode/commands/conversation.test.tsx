@@ -1,6 +1,6 @@
-import { getSpeechLanguage, sayAloud, startAudioMode } from "../../../test/audioModeUser";
+import { getSpeechLanguage, sayAloud, startAudioMode, tapScreen } from "../../../test/audioModeUser";
 import { mockTranslation } from "../../../test/interactions";
-import { mockEndpoint, respondWithNoContent } from "../../../test/mockServer";
+import { mockEndpoint, respondWithNetworkError, respondWithNoContent } from "../../../test/mockServer";
 import { getTranslator } from "../../i18n/i18n";
 
 const VIETNAMESE_TURN_PROMPT = getTranslator("vi")("audioMode.conversation.yourTurn");
@@ -53,6 +53,14 @@ it.each([
 
   expect(answer).toEqual([expectedText]);
   expect(saveRequests).toHaveLength(expectedSaveCount);
+});
+
+it("saves on a tap after a failure", async () => {
+  mockEndpoint("post", "/sessions/:id/save", respondWithNetworkError());
+  const failure = await sayAloud("conversation in Vietnamese", "Hello", "stop", "yes");
+  mockEndpoint("post", "/sessions/:id/save", respondWithNoContent());
+
+  expect([...failure, ...(await tapScreen())]).toEqual(["You are offline", "Tap to try again.", "Saved to History"]);
 });
 
 it("does not offer to save a conversation without turns", async () => {

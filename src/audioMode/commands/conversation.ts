@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { getProfile } from "../../api/account";
+import { ApiError } from "../../api/errors";
 import type { LangCode } from "../../api/types";
 import { buildConversationTurn } from "../../conversation/buildConversationTurn";
 import { getOtherSpeaker } from "../../conversation/speakers";
@@ -9,6 +10,7 @@ import type { Dialogue } from "../dialogue/dialogue";
 import { StopRequestedError } from "../dialogue/errors";
 import { askConfirmation, askDictation } from "../dialogue/questions";
 import { buildPrompt, sayPrompt, sayResult, speakPassage } from "../dialogue/speaking";
+import { offerRetry } from "../dialogue/tapMenu";
 import { commitChange } from "../dialogue/waiting";
 import { askForeignLanguage, speakTranslation } from "./turns";
 
@@ -23,8 +25,18 @@ export async function runConversation(dialogue: Dialogue, namedLanguage?: LangCo
   const shouldSave =
     turnCount > 0 && (await askConfirmation(dialogue, { prompt: "audioMode.conversation.askSave" }, ["save"]));
   if (!shouldSave) return sayResult(dialogue, "audioMode.conversation.ended");
-  await commitChange(dialogue, () => saveSession(sessionId));
-  await sayResult(dialogue, "translation.savedToHistory");
+  await saveConversation(dialogue, sessionId);
+}
+
+async function saveConversation(dialogue: Dialogue, sessionId: string): Promise<void> {
+  try {
+    await commitChange(dialogue, () => saveSession(sessionId));
+    await sayResult(dialogue, "translation.savedToHistory");
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    if (!(await offerRetry(dialogue, error))) throw new StopRequestedError();
+    await saveConversation(dialogue, sessionId);
+  }
 }
 
 /** Resolves to the number of translated turns once someone says "stop". */

@@ -9,7 +9,7 @@ import { askConfirmation } from "../dialogue/questions";
 import { buildPrompt, sayPrompt, sayResult } from "../dialogue/speaking";
 import { commitChange, runWork } from "../dialogue/waiting";
 
-export const QR_SCAN_TIMEOUT_MS = 30_000;
+const QR_SCAN_TIMEOUT_MS = 30_000;
 
 export async function runJoinRoom(dialogue: Dialogue): Promise<void> {
   const invitedCode = usePendingInvite.getState().joinCode;

@@ -1,8 +1,16 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act } from "@testing-library/react-native";
-import { prolongSpeech, sayAloud, startAudioMode, tapScreen, waitForSpeech } from "../../../test/audioModeUser";
+import { act, waitFor } from "@testing-library/react-native";
+import {
+  collectSpeech,
+  prolongSpeech,
+  sayAloud,
+  startAudioMode,
+  tapScreen,
+  waitForSpeech,
+} from "../../../test/audioModeUser";
 import { fakeDevice } from "../../../test/fakeDevice";
 import { mockEndpoint, respondWithError, respondWithJson, respondWithNetworkError } from "../../../test/mockServer";
+import { stopListening } from "../../listen/listenSession";
 
 const INSTRUCTION = "I’ll follow along quietly. Tap to pause and hear a summary.";
 
@@ -45,6 +53,18 @@ it("resumes on “continue”", async () => {
 it("saves on “stop”", async () => {
   expect(await sayAloud("listen in Dutch", "stop")).toEqual(["Saved to History"]);
   expect(stopRequests).toHaveLength(1);
+});
+
+it("says when the session has stopped itself", async () => {
+  await sayAloud("listen in Dutch");
+
+  expect(await collectSpeech(stopListening)).toEqual(["Saved to History"]);
+});
+
+it("saves the session when the user exits Audio mode", async () => {
+  await sayAloud("listen in Dutch", "exit audio mode");
+
+  await waitFor(() => expect(stopRequests).toHaveLength(1));
 });
 
 it("says when the session cannot start", async () => {

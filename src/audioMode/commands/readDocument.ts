@@ -7,14 +7,14 @@ import type { Dialogue } from "../dialogue/dialogue";
 import { StopRequestedError } from "../dialogue/errors";
 import { askConfirmation, askQuestion } from "../dialogue/questions";
 import { readItems } from "../dialogue/reading";
-import { buildPrompt, sayError, sayPrompt, sayResult } from "../dialogue/speaking";
-import { offerOption } from "../dialogue/tapMenu";
+import { buildPrompt, sayPrompt, sayResult } from "../dialogue/speaking";
+import { offerRetry } from "../dialogue/tapMenu";
 import { runWork, waitForState, waitForTapOrTimeout } from "../dialogue/waiting";
 import { matchCommand, matchLanguage } from "../matching/matchSpeech";
 import { getFramingAdvice } from "./framingAdvice";
 
-export const POSITIONING_TIMEOUT_MS = 4000;
-export const MAX_PICTURES_PER_PAGE = 3;
+const POSITIONING_TIMEOUT_MS = 4000;
+const MAX_PICTURES_PER_PAGE = 3;
 
 export async function runReadDocument(dialogue: Dialogue): Promise<void> {
   do {
@@ -115,7 +115,6 @@ async function waitForScan(
 }
 
 async function retryAfterTap(dialogue: Dialogue, job: ScanJob, error: unknown): Promise<void> {
-  await sayError(dialogue, error);
-  if (!(await offerOption(dialogue, "audioMode.tapToRetry"))) throw new StopRequestedError();
+  if (!(await offerRetry(dialogue, error))) throw new StopRequestedError();
   void job.runScan();
 }

@@ -24,7 +24,7 @@ it("takes the language from the command", async () => {
   expect(await sayAloud("Translate to German")).toEqual(["What should I translate?"]);
 });
 
-it.each(["Where is the bus stop?", "I need help", "Slower, please."])(
+it.each(["Where is the bus stop?", "I need help", "I would like to cancel.", "Slower, please."])(
   "translates “%s” instead of obeying it",
   async (text) => {
     await sayAloud("translate to German", text);

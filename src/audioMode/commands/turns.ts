@@ -6,8 +6,8 @@ import { getSpokenTranslation } from "../../translation/getSpokenTranslation";
 import type { Dialogue } from "../dialogue/dialogue";
 import { WorkCancelledError } from "../dialogue/errors";
 import { askLanguage } from "../dialogue/questions";
-import { type PromptKey, sayError, sayPrompt, speakResult } from "../dialogue/speaking";
-import { offerOption } from "../dialogue/tapMenu";
+import { type PromptKey, sayPrompt, speakResult } from "../dialogue/speaking";
+import { offerRetry } from "../dialogue/tapMenu";
 import { runWork } from "../dialogue/waiting";
 
 /** Resolves to `namedLanguage` or an answer, whichever first differs from the home language. */
@@ -36,7 +36,6 @@ export async function speakTranslation(dialogue: Dialogue, turn: TurnRequest): P
       return false;
     }
     if (!(error instanceof ApiError)) throw error;
-    await sayError(dialogue, error);
-    return (await offerOption(dialogue, "audioMode.tapToRetry")) && speakTranslation(dialogue, turn);
+    return (await offerRetry(dialogue, error)) && speakTranslation(dialogue, turn);
   }
 }

@@ -7,7 +7,7 @@ import type { Dialogue } from "./dialogue";
 import { SpeechInputError } from "./errors";
 import { hearUtterance, requireSpeechInput } from "./hearing";
 import { buildPrompt, type PromptKey, type PromptValues, sayPrompt, speakPassage } from "./speaking";
-import { offerOption } from "./tapMenu";
+import { offerRetry } from "./tapMenu";
 import { waitForTap } from "./waiting";
 
 export type Question = {
@@ -90,15 +90,10 @@ async function hearAnswer(dialogue: Dialogue, question: Question): Promise<strin
       if (text) return text;
       await waitUntilReady(dialogue);
     } catch (error) {
+      // A short outage must not discard a conversation or a dictated reply.
       if (!(error instanceof SpeechInputError && (await offerRetry(dialogue, error)))) throw error;
     }
   }
-}
-
-/** A short outage must not discard a conversation or a dictated reply. */
-async function offerRetry(dialogue: Dialogue, { reason }: SpeechInputError): Promise<boolean> {
-  await sayPrompt(dialogue, `audioMode.unavailable.${reason}`);
-  return offerOption(dialogue, "audioMode.tapToRetry");
 }
 
 async function waitUntilReady(dialogue: Dialogue): Promise<void> {
@@ -108,7 +103,7 @@ async function waitUntilReady(dialogue: Dialogue): Promise<void> {
 function matchCommandInAnswer(text: string, { dictationLanguage }: Question): Command | null {
   const { homeLanguage } = getProfile();
   const command = matchCommand(text, homeLanguage);
-  if (!dictationLanguage || command === "stop" || command === "exit") return command;
+  if (!dictationLanguage || command === "exit") return command;
   // In dictation, "Slower, please" is meant for the other person, and only the bare "slower" is a command.
   return matchBareCommand(text, homeLanguage) ?? matchBareCommand(text, dictationLanguage);
 }

@@ -10,6 +10,7 @@ import { waitForTimeout } from "../../audio/waitForTimeout";
 import { getErrorMessage, getTranslator } from "../../i18n/i18n";
 import { getCommandNames } from "../matching/vocabulary";
 import type { Dialogue, Passage } from "./dialogue";
+import { isAppInBackground } from "./stepRunner";
 import { waitForTap } from "./waiting";
 
 export type PromptKey = ParseKeys;
@@ -54,7 +55,8 @@ export async function speakPassage(dialogue: Dialogue, passage: Passage): Promis
   const texts = { title: passage.title, caption: passage.text, captionLanguage: passage.language };
   const outcome = await dialogue.runStep({ state: "speaking", ...texts }, async (tapSignal) => {
     const speechOutcome = await speakOrAnnounce(dialogue, passage, tapSignal);
-    return speechOutcome === "interrupted" && !tapSignal.aborted ? "unheard" : speechOutcome;
+    const wasTapped = tapSignal.aborted && !isAppInBackground();
+    return speechOutcome === "interrupted" && !wasTapped ? "unheard" : speechOutcome;
   });
   if (outcome === "unheard" || !isSpeechFailure(outcome)) return outcome;
 

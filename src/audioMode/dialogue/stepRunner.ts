@@ -14,6 +14,8 @@ export type StepRunner = { runStep: Dialogue["runStep"]; handleTap: () => void; 
 
 /** iOS silences a haptic as soon as the microphone opens. */
 const HAPTIC_DURATION_MS = 120;
+/** A tap that was meant to end a turn can arrive just after the end of speech was detected, and must not cancel it. */
+const LATE_TAP_WINDOW_MS = 700;
 
 const STATE_HAPTICS: Record<StepState, () => Promise<void>> = {
   idle: () => notificationAsync(NotificationFeedbackType.Success),
@@ -32,6 +34,7 @@ export function createStepRunner(showView: (view: StepView) => void): StepRunner
   let tapController = new AbortController();
   let currentState: StepState | null = null;
   let hasEnded = false;
+  let ignoreTapsUntil = 0;
   let resumeDialogue: (() => void) | undefined;
 
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
@@ -55,13 +58,17 @@ export function createStepRunner(showView: (view: StepView) => void): StepRunner
     async runStep(view, step) {
       if (isAppInBackground() && !hasEnded) await new Promise<void>((resolve) => (resumeDialogue = resolve));
       throwIfEnded();
+      if (currentState === "listening" && !tapController.signal.aborted)
+        ignoreTapsUntil = Date.now() + LATE_TAP_WINDOW_MS;
       tapController = new AbortController();
       showView(view);
       await playStateHaptic(view.state);
       throwIfEnded();
       return step(tapController.signal).finally(throwIfEnded);
     },
-    handleTap: () => tapController.abort(),
+    handleTap() {
+      if (Date.now() >= ignoreTapsUntil) tapController.abort();
+    },
     endDialogue() {
       hasEnded = true;
       appStateSubscription.remove();
