@@ -5,8 +5,9 @@ import { expect, test } from "./support/fixtures";
 import { getButton } from "./support/interactions";
 
 test("reads a document aloud with no visual step", { tag: "@acceptance-9" }, async ({ page, t, speech }) => {
-  await signIn(page, { audioMode: true });
-  await page.goto("/");
+  await signIn(page);
+  await page.goto("/settings");
+  await page.getByRole("switch", { name: t("profileSetup.audioMode") }).click();
 
   await typeUtterance(page, "Read the document, please.");
 

@@ -1,7 +1,13 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, screen } from "@testing-library/react-native";
-import { router } from "expo-router";
-import { prolongSpeech, sayAloud, startAudioMode, tapScreen, waitForSpeech } from "../../test/audioModeUser";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import {
+  getAudioModeButton,
+  prolongSpeech,
+  sayAloud,
+  startAudioMode,
+  tapScreen,
+  waitForSpeech,
+} from "../../test/audioModeUser";
 import { fakeDevice, fakeServices } from "../../test/fakeDevice";
 import { fakeMicrophone, fakeRecorder, requestRecordingPermissionsAsync } from "../../test/fakeExpoAudio";
 import { FakeRoomServer } from "../../test/fakeRoomServer";
@@ -95,11 +101,12 @@ describe("while offline", () => {
   });
 
   it("opens the app's Settings", async () => {
-    const navigate = jest.spyOn(router, "navigate").mockImplementationOnce(() => {});
+    prolongSpeech("Open Settings");
+    await waitForSpeech("Open Settings");
 
-    await pickOption("Open Settings");
+    await act(async () => fireEvent.press(getAudioModeButton()));
 
-    expect(navigate).toHaveBeenCalledWith("/settings");
+    expect(await screen.findByRole("heading", { name: "Settings" })).toBeOnTheScreen();
   });
 
   it("exits to Home", async () => {
