@@ -1,7 +1,6 @@
 import { execSync } from "node:child_process";
 import { defineConfig } from "@playwright/test";
-import { API_URL_STORAGE_KEY } from "./dev/constants";
-import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL, SPEECH_CLIP_PATH } from "./e2e/support/environment";
+import { API_PORT, CAMERA_VIDEO_PATH, PREVIEW_PORT, PREVIEW_URL, SPEECH_CLIP_PATH } from "./e2e/support/environment";
 import type { Options } from "./e2e/support/fixtures";
 
 const SCREEN_TESTS = "screens/*.spec.ts";
@@ -19,20 +18,21 @@ export default defineConfig<Options>({
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     permissions: ["microphone", "camera", "clipboard-read", "clipboard-write"],
-    storageState: {
-      cookies: [],
-      origins: [{ origin: PREVIEW_URL, localStorage: [{ name: API_URL_STORAGE_KEY, value: API_URL }] }],
-    },
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? execSync("command -v chromium", { encoding: "utf8" }).trim(),
-      args: ["--use-fake-device-for-media-stream", `--use-file-for-fake-audio-capture=${SPEECH_CLIP_PATH}`],
+      args: [
+        "--use-fake-device-for-media-stream",
+        `--use-file-for-fake-audio-capture=${SPEECH_CLIP_PATH}`,
+        `--use-file-for-fake-video-capture=${CAMERA_VIDEO_PATH}`,
+      ],
     },
   },
   projects: [
     { name: "flows", testIgnore: SCREEN_TESTS },
     { name: "screens-light", testMatch: SCREEN_TESTS },
     { name: "screens-dark", testMatch: SCREEN_TESTS, use: { colorScheme: "dark" } },
+    { name: "screens-large-text", testMatch: SCREEN_TESTS, use: { fontScale: 2 } },
     { name: "screens-small-de", testMatch: SCREEN_TESTS, use: { language: "de", viewport: SMALL_VIEWPORT } },
     { name: "screens-small-th", testMatch: SCREEN_TESTS, use: { language: "th", viewport: SMALL_VIEWPORT } },
     { name: "screens-small-hy", testMatch: SCREEN_TESTS, use: { language: "hy", viewport: SMALL_VIEWPORT } },

@@ -4,7 +4,8 @@ import { Platform, TextInput } from "react-native";
 import { deviceServices } from "../src/services/deviceServices";
 import { startApp } from "../src/shell/startApp";
 import { browserServices } from "./browser/browserServices";
-import { API_PORT, API_URL_STORAGE_KEY } from "./constants";
+import { emulateFontScale } from "./browser/emulateFontScale";
+import { API_PORT, API_URL_STORAGE_KEY, FONT_SCALE_STORAGE_KEY } from "./constants";
 import { showFakeEngineNotice } from "./fakeEngineNotice";
 import { typedSpeechInput } from "./typedSpeechInput";
 import { TypedUtteranceOverlay } from "./TypedUtteranceOverlay";
@@ -12,6 +13,8 @@ import { TypedUtteranceOverlay } from "./TypedUtteranceOverlay";
 if (Platform.OS === "web") {
   // The bottom sheet's text input calls this function, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  const testFontScale = localStorage.getItem(FONT_SCALE_STORAGE_KEY);
+  if (testFontScale) emulateFontScale(Number(testFontScale));
   const testApiUrl = localStorage.getItem(API_URL_STORAGE_KEY);
   const apiUrl = testApiUrl ?? `http://${location.hostname}:${API_PORT}`;
   startApp({ ...browserServices, apiUrl, speechInput: typedSpeechInput }, TypedUtteranceOverlay);
