@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
+import { getCommandNames } from "../../src/audioMode/matching/vocabulary";
 import { signIn } from "../support/accounts";
 import { enableMicrophoneInput, tapAudioMode, typeUtterance } from "../support/audioMode";
 import { expect, test } from "../support/fixtures";
+import { mockTranslations } from "../support/mockTranslations";
 
 /** Gives the browser a French voice that never finishes, which holds the speaking state. */
 async function prolongFrenchSpeech(page: Page): Promise<void> {
@@ -28,22 +30,24 @@ test("audio mode hearing a command", async ({ page, t, checkScreen }) => {
   await checkScreen("audio-mode-idle");
 });
 
-test("audio mode speaking a translation", async ({ page, checkScreen }) => {
+test("audio mode speaking a translation", async ({ page, t, language, checkScreen }) => {
+  const translatedText = "Bonne chance aujourd’hui\u00a0! Appelle-moi quand tu as fini.";
+  await mockTranslations(page, [{ translatedText }]);
   await prolongFrenchSpeech(page);
   await page.goto("/");
   await expect(page.getByRole("textbox")).toBeVisible();
   await checkScreen("audio-mode-typed-input");
 
-  await typeUtterance(page, "translate to French");
+  await typeUtterance(page, `${getCommandNames(language).translate} ${t("languages.fr")}`);
   await typeUtterance(page, "Good luck today! Call me when you’re done.");
-  await expect(page.getByText("[fr] Good luck today!")).toBeVisible();
+  await expect(page.getByText("Bonne chance")).toBeVisible();
   await checkScreen("audio-mode-speaking");
 });
 
-test("audio mode with the camera open", async ({ page, t, checkScreen }) => {
+test("audio mode with the camera open", async ({ page, t, language, checkScreen }) => {
   await page.goto("/");
 
-  await typeUtterance(page, "read document");
+  await typeUtterance(page, getCommandNames(language).readDocument ?? "");
 
   await expect(page.getByText(t("audioMode.document.takePicture"), { exact: true })).toBeVisible();
   await checkScreen("audio-mode-camera");

@@ -11,6 +11,7 @@ test("settings", async ({ page, t, language, checkScreen }) => {
   await checkScreen("settings");
 
   await page.getByRole("button", { name: "Sanne" }).click();
+  await expect(page.getByRole("textbox")).toBeFocused();
   await page.getByRole("textbox").fill("Maria Wilhelmina van der Meulen-Bakkerij");
   await checkScreen("settings-name");
 

@@ -1,6 +1,12 @@
 import { signIn } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 import { getButton, holdTalkButton, translateTypedText } from "../support/interactions";
+import { mockTranslations } from "../support/mockTranslations";
+
+const TRANSLATION = {
+  translatedText: "Il pleut très fort.",
+  idiomNote: "«\u00a0Raining cats and dogs\u00a0» veut dire qu’il pleut à verse.",
+};
 
 test.beforeEach(async ({ page, language }) => {
   await signIn(page, { homeLanguage: language });
@@ -27,6 +33,7 @@ test("voice result", async ({ page, context, t, checkScreen }) => {
   await checkScreen("voice-offline");
 
   await context.setOffline(false);
+  await mockTranslations(page, [TRANSLATION]);
   await getButton(page, t("common.retry")).click();
   await expect(getButton(page, t("speech.replay"))).toBeVisible();
   await checkScreen("voice-result");

@@ -4,7 +4,7 @@ import { API_URL_STORAGE_KEY, FONT_SCALE_STORAGE_KEY } from "../../dev/constants
 import type { LangCode } from "../../src/api/types";
 import { collectOutput } from "./deviceOutput";
 import { API_URL, PREVIEW_URL } from "./environment";
-import { expectNoAxeViolations, expectNoSmallTargets } from "./screenChecks";
+import { expectNoAxeViolations, expectNoBrokenWords, expectNoSmallTargets } from "./screenChecks";
 import { createTranslator } from "./translator";
 
 export { expect } from "@playwright/test";
@@ -47,5 +47,6 @@ export const test = base.extend<Options & Fixtures>({
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
       await expectNoAxeViolations(page);
       await expectNoSmallTargets(page);
+      await expectNoBrokenWords(page, name);
     }),
 });

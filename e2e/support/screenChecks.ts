@@ -31,3 +31,25 @@ export async function expectNoSmallTargets(page: Page): Promise<void> {
     );
   expect.soft(targets.filter((target) => target.size < MIN_TARGET_SIZE)).toEqual([]);
 }
+
+/** Fails on a word that is split across lines or runs off the screen. Scripts without spaces are not checked. */
+export async function expectNoBrokenWords(page: Page, screenName: string): Promise<void> {
+  const brokenWords = await page.evaluate(() => {
+    const words: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      // A one-line text ends in an ellipsis.
+      if (node.parentElement && getComputedStyle(node.parentElement).whiteSpace === "nowrap") continue;
+      for (const match of node.textContent?.matchAll(/[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Armenian}]+/gu) ?? []) {
+        const range = new Range();
+        range.setStart(node, match.index);
+        range.setEnd(node, match.index + match[0].length);
+        const rects = [...range.getClientRects()];
+        const isSplit = new Set(rects.map(({ top }) => top)).size > 1;
+        if (isSplit || rects.some(({ left, right }) => left < innerWidth && right > innerWidth)) words.push(match[0]);
+      }
+    }
+    return words;
+  });
+  expect.soft(brokenWords, `broken words in screen=${screenName}`).toEqual([]);
+}

@@ -28,7 +28,13 @@ export function SavedTranscript({ session }: Props): ReactNode {
       {isListenSession ? (
         <FlashList
           data={session.listenChunks}
-          renderItem={({ item }) => <TranscriptLine chunk={item} isOriginalShown={isOriginalShown} />}
+          renderItem={({ item }) => (
+            <TranscriptLine
+              chunk={item}
+              lastOffsetMs={session.listenChunks.at(-1)?.offsetMs}
+              isOriginalShown={isOriginalShown}
+            />
+          )}
           ListHeaderComponent={<ListenHeader session={session} />}
           contentContainerStyle={styles.list}
         />

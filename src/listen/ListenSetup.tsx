@@ -17,12 +17,11 @@ import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { ErrorMessage } from "../ui/ErrorMessage";
 import { IconButton } from "../ui/IconButton";
-import { PermissionCard } from "../ui/PermissionCard";
+import { PermissionState } from "../ui/PermissionState";
 import { RowContent } from "../ui/Row";
 import { RowGroup } from "../ui/RowGroup";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
-import { ScrollContent } from "../ui/ScrollContent";
 import { Select } from "../ui/Select";
 import { closeListenSession, startListening } from "./listenSession";
 
@@ -40,13 +39,11 @@ export function ListenSetup(): ReactNode {
     const footer = <Button label={t("listen.typeInstead")} icon={KeyboardIcon} onPress={() => router.push("/voice")} />;
     return (
       <Screen header={header} footer={footer}>
-        <ScrollContent>
-          <PermissionCard
-            icon={MicrophoneSlashIcon}
-            title={t("microphone.denied")}
-            description={t("listen.microphoneDenied")}
-          />
-        </ScrollContent>
+        <PermissionState
+          icon={MicrophoneSlashIcon}
+          title={t("microphone.denied")}
+          description={t("listen.microphoneDenied")}
+        />
       </Screen>
     );
   }

@@ -12,6 +12,7 @@ import { FLOATING_SHADOW, spacing } from "../ui/theme";
 import type { ListenChunk } from "./api";
 import { isLiveStatus, useListenSession } from "./listenStore";
 import { TranscriptLine } from "./TranscriptLine";
+import { TranscriptPlaceholder } from "./TranscriptPlaceholder";
 
 const END_TOLERANCE_DP = 32;
 
@@ -65,12 +66,13 @@ export function LiveTranscript({ hasOriginal }: { hasOriginal: boolean }): React
             return (
               <TranscriptLine
                 chunk={item}
+                lastOffsetMs={lines.at(-1)?.offsetMs}
                 isOriginalShown={isOriginalShown}
                 emphasis={isLive ? liveEmphasis : "normal"}
               />
             );
           }}
-          ListEmptyComponent={<Text color="textSecondary">{t("listen.emptyTranscript")}</Text>}
+          ListEmptyComponent={TranscriptPlaceholder}
           contentContainerStyle={styles.lines}
           // Its scroll corrections would look like the user scrolling up.
           maintainVisibleContentPosition={{ disabled: true }}

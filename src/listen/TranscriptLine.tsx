@@ -12,6 +12,8 @@ import { spacing } from "../ui/theme";
 
 type Props = {
   chunk: Schemas["ListenChunk"];
+  /** The offset of the transcript's last line, whose time is the widest. */
+  lastOffsetMs?: number;
   isOriginalShown: boolean;
   /** A live transcript shows its newest line "strong" and the earlier ones "muted". */
   emphasis?: "strong" | "normal" | "muted";
@@ -19,10 +21,12 @@ type Props = {
 
 /** One chunk of a Listen transcript beside its position in the recording: speech, or a marked gap. */
 export function TranscriptLine(props: Props): ReactNode {
+  const timeLength = formatElapsedTime(props.lastOffsetMs ?? 0).length;
+
   return (
     <View style={[styles.line, !props.chunk.utterance && styles.gapLine]}>
       <Text aria-hidden variant="caption" color="textSecondary" style={styles.time}>
-        {formatElapsedTime(props.chunk.offsetMs)}
+        {formatElapsedTime(props.chunk.offsetMs).padStart(timeLength)}
       </Text>
       <View style={styles.content}>
         <LineContent {...props} />

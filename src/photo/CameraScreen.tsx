@@ -19,7 +19,7 @@ import {
 import { Button } from "../ui/Button";
 import { ErrorMessage } from "../ui/ErrorMessage";
 import { IconButton } from "../ui/IconButton";
-import { PermissionCard } from "../ui/PermissionCard";
+import { PermissionState } from "../ui/PermissionState";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { ScrollContent } from "../ui/ScrollContent";
@@ -82,13 +82,11 @@ function CameraBody({ camera }: { camera: Camera }): ReactNode {
 
   if (camera.status === "denied") {
     return (
-      <ScrollContent>
-        <PermissionCard
-          icon={CameraSlashIcon}
-          title={t("photo.cameraDenied")}
-          description={t("photo.cameraDeniedDescription")}
-        />
-      </ScrollContent>
+      <PermissionState
+        icon={CameraSlashIcon}
+        title={t("photo.cameraDenied")}
+        description={t("photo.cameraDeniedDescription")}
+      />
     );
   }
   if (camera.status === "failed") {

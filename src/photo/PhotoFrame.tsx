@@ -1,12 +1,21 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { Image, StyleSheet, View, type ViewProps } from "react-native";
 import { radius, spacing } from "../ui/theme";
 
-/** The rounded area of the camera or a photo. */
-export function PhotoFrame(props: ViewProps): ReactNode {
-  return <View style={styles.frame} {...props} />;
+type Props = ViewProps & { imageUri?: string | null };
+
+/** The rounded area of the camera or a photo. A blurred copy of `imageUri` fills the margins that the photo leaves. */
+export function PhotoFrame({ imageUri, children, ...props }: Props): ReactNode {
+  return (
+    <View style={styles.frame} {...props}>
+      {imageUri ? <Image source={{ uri: imageUri }} blurRadius={32} style={styles.backdrop} /> : null}
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1, marginHorizontal: spacing.lg, borderRadius: radius.card, overflow: "hidden" },
+  // The scale moves the blur's faded edges outside the frame.
+  backdrop: { ...StyleSheet.absoluteFill, transform: [{ scale: 1.3 }] },
 });

@@ -8,8 +8,6 @@ import { countTranslatedBlocks, type PhotoScan } from "./scans";
 import { TranslationOverlay } from "./TranslationOverlay";
 import { OVERSAMPLING_FACTOR, ZoomView } from "./ZoomView";
 
-const CORNER_RADIUS_RATIO = 0.05;
-
 type Props = {
   scan: PhotoScan;
   imageUri: string;
@@ -25,6 +23,7 @@ export function ScanImage(props: Props): ReactNode {
 
   return (
     <PhotoFrame
+      imageUri={props.imageUri}
       accessible
       role="img"
       aria-label={t("photo.image")}
@@ -43,7 +42,6 @@ function FittedImage(props: Props & { viewport: Size }): ReactNode {
   const imageStyle = {
     width: (isSideways ? content.height : content.width) * OVERSAMPLING_FACTOR,
     height: (isSideways ? content.width : content.height) * OVERSAMPLING_FACTOR,
-    borderRadius: Math.min(content.width, content.height) * OVERSAMPLING_FACTOR * CORNER_RADIUS_RATIO,
     transform: [{ rotate: `${rotationDegrees}deg` }],
     // Visible only through a transparent PNG.
     backgroundColor: scan.blocks[0]?.backgroundColor,

@@ -12,7 +12,8 @@ import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { ErrorState } from "../ui/ErrorState";
 import type { IconComponent } from "../ui/Icon";
-import { spacing } from "../ui/theme";
+import { radius, spacing } from "../ui/theme";
+import { useColors } from "../ui/useTheme";
 import { PhotoFrame } from "./PhotoFrame";
 import type { ScanJob, ScanJobState } from "./scanJob";
 import { ScanLanguageButton } from "./ScanLanguageButton";
@@ -42,7 +43,8 @@ export function ScanPreview({ job, imageUri, scan, error }: ScanJobState & { job
   }
   return (
     <>
-      <PhotoFrame>
+      <SegmentedControlSkeleton />
+      <PhotoFrame imageUri={imageUri}>
         {imageUri ? <Image source={{ uri: imageUri }} resizeMode="contain" style={StyleSheet.absoluteFill} /> : null}
       </PhotoFrame>
       <View style={styles.status}>
@@ -54,6 +56,11 @@ export function ScanPreview({ job, imageUri, scan, error }: ScanJobState & { job
       </View>
     </>
   );
+}
+
+/** Reserves the space of the result's tabs, so that the photo does not move when they appear. */
+function SegmentedControlSkeleton(): ReactNode {
+  return <View style={[styles.tabs, { backgroundColor: useColors().control }]} />;
 }
 
 function UnusablePicture(props: { icon: IconComponent; title: string; description: string }): ReactNode {
@@ -68,4 +75,7 @@ function UnusablePicture(props: { icon: IconComponent; title: string; descriptio
   );
 }
 
-const styles = StyleSheet.create({ status: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  tabs: { height: 54, marginHorizontal: spacing.lg, marginBottom: spacing.md, borderRadius: radius.full },
+  status: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

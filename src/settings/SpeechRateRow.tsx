@@ -67,7 +67,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "flex-end",
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
   },
   label: {
@@ -80,5 +81,5 @@ const styles = StyleSheet.create({
   },
   labelText: { flexShrink: 1 },
   stepper: { flexDirection: "row", alignItems: "center" },
-  rate: { minWidth: 60, textAlign: "center" },
+  rate: { minWidth: 52, textAlign: "center" },
 });

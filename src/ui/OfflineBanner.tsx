@@ -5,8 +5,14 @@ import { View } from "react-native";
 import { useIsOnline } from "../api/connectivity";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
-import { spacing } from "./theme";
+import { MAX_TOOLBAR_FONT_SCALE, spacing } from "./theme";
 import { createThemedStyles } from "./useTheme";
+
+/** Whether the banner already shows `message`, so that an error need not repeat it. */
+export function useIsShownInBanner(message: string): boolean {
+  const { t } = useTranslation();
+  return !useIsOnline() && message === t("errors.offline");
+}
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +23,13 @@ export function OfflineBanner(): ReactNode {
   return (
     <View style={styles.banner}>
       <Icon icon={WifiSlashIcon} weight="bold" color="warning" size={20} />
-      <Text variant="small" weight="bold" color="warning" style={styles.label}>
+      <Text
+        variant="small"
+        weight="bold"
+        color="warning"
+        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+        style={styles.label}
+      >
         {t("errors.offline")}
       </Text>
     </View>

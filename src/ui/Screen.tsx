@@ -28,5 +28,13 @@ export function Screen({ header, footer, children }: Props): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flex: 1 },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  // A footer that is too tall for the space above the keyboard overflows upwards, so its field and button stay visible.
+  footer: {
+    flexShrink: 1,
+    justifyContent: "flex-end",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 }));

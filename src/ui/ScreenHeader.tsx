@@ -2,9 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { BackButton } from "./BackButton";
 import { Text } from "./Text";
-import { spacing } from "./theme";
+import { MAX_TOOLBAR_FONT_SCALE, spacing } from "./theme";
 
 type Props = { title?: string; subtitle?: string; children?: ReactNode };
+
+const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: MAX_TOOLBAR_FONT_SCALE };
 
 /** Back button, title, and the screen's secondary actions as `children`. */
 export function ScreenHeader({ title, subtitle, children }: Props): ReactNode {
@@ -13,12 +15,12 @@ export function ScreenHeader({ title, subtitle, children }: Props): ReactNode {
       <BackButton />
       <View style={styles.titles}>
         {title ? (
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text role="heading" variant="heading" {...TEXT_LIMITS}>
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="small" color="textSecondary" numberOfLines={2}>
+          <Text variant="small" color="textSecondary" {...TEXT_LIMITS}>
             {subtitle}
           </Text>
         ) : null}

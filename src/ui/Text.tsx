@@ -16,6 +16,8 @@ export type TextProps = NativeTextProps & {
 
 /** Thai stacks vowel and tone marks, which a tighter line clips. */
 const THAI_LINE_HEIGHT_RATIO = 1.5;
+/** As in the system's own apps, the text size setting enlarges titles less than body text, so their words still fit. */
+const MAX_SCALED_FONT_SIZE = 42;
 
 export function Text({ variant = "body", color = "text", weight, language, style, ...props }: TextProps): ReactNode {
   const colors = useColors();
@@ -26,6 +28,7 @@ export function Text({ variant = "body", color = "text", weight, language, style
   return (
     <NativeText
       accessibilityLanguage={textLanguage}
+      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / fontSize}
       style={[
         getFontStyle(textLanguage, weight ?? variantWeight),
         {

@@ -62,6 +62,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { field: 12, card: 20, bubble: 22, sheet: 28, full: 999 };
 
 export const MIN_TARGET_SIZE = 48;
+/** Limits the text of headers and toolbars, which do not scroll, so that they leave room for the content. */
+export const MAX_TOOLBAR_FONT_SCALE = 1.35;
 export const TRANSITION_DURATION_MS = 160;
 export const FLOATING_SHADOW = "0 6px 20px rgba(0, 0, 0, 0.16)";
 

@@ -11,7 +11,7 @@ import { getErrorMessage } from "../../i18n/i18n";
 import { navigateBack } from "../../ui/BackButton";
 import { Button } from "../../ui/Button";
 import { ErrorMessage } from "../../ui/ErrorMessage";
-import { PermissionCard } from "../../ui/PermissionCard";
+import { PermissionState } from "../../ui/PermissionState";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { ScrollContent } from "../../ui/ScrollContent";
@@ -31,16 +31,14 @@ export function ScanInviteScreen(): ReactNode {
       header={<ScreenHeader title={t("rooms.join.scan")} />}
       footer={<Button label={t("rooms.join.typeCode")} icon={KeyboardIcon} tone="neutral" onPress={navigateBack} />}
     >
-      <ScrollContent>
-        {permission === "granted" && <InviteScanner />}
-        {permission === "denied" && (
-          <PermissionCard
-            icon={CameraSlashIcon}
-            title={t("photo.cameraDenied")}
-            description={t("rooms.join.cameraDenied")}
-          />
-        )}
-      </ScrollContent>
+      {permission === "granted" && <InviteScanner />}
+      {permission === "denied" && (
+        <PermissionState
+          icon={CameraSlashIcon}
+          title={t("photo.cameraDenied")}
+          description={t("rooms.join.cameraDenied")}
+        />
+      )}
     </Screen>
   );
 }
@@ -65,7 +63,7 @@ function InviteScanner(): ReactNode {
   }
 
   return (
-    <>
+    <ScrollContent>
       <Text color="textSecondary">{t("rooms.join.scanInstruction")}</Text>
       <View aria-hidden style={styles.viewfinder}>
         <CameraView
@@ -80,7 +78,7 @@ function InviteScanner(): ReactNode {
       {(join.isPending || isTransientError(join.error)) && (
         <Button label={t("common.retry")} isWorking={join.isPending} onPress={submitScannedText} />
       )}
-    </>
+    </ScrollContent>
   );
 }
 
