@@ -28,7 +28,7 @@ import { offerCameraSettings, runFallbackMenu } from "./fallbackMenu";
 import { matchCommand, matchCommandWithLanguage } from "./matching/matchSpeech";
 import { CONTROL_COMMANDS, isOneOf, TASK_COMMANDS, type TaskCommand } from "./matching/vocabulary";
 
-export type Task = (dialogue: Dialogue, namedLanguage?: LangCode) => Promise<unknown>;
+export type Task = (dialogue: Dialogue, namedLanguage?: LangCode, namedSourceLanguage?: LangCode) => Promise<unknown>;
 
 const TASKS: Record<TaskCommand, Task> = {
   translate: runTranslate,
@@ -76,11 +76,11 @@ async function hearCommand(dialogue: Dialogue, attemptNumber = 1): Promise<unkno
   }
 
   const match = isOneOf(command, TASK_COMMANDS)
-    ? { command, language: undefined }
+    ? { command, language: undefined, sourceLanguage: undefined }
     : matchCommandWithLanguage(text, homeLanguage);
   if (match) {
     dialogue.lastPassages = [];
-    return TASKS[match.command](dialogue, match.language);
+    return TASKS[match.command](dialogue, match.language, match.sourceLanguage);
   }
 
   await sayPrompt(dialogue, "audioMode.unknownCommand");

@@ -42,6 +42,15 @@ it("asks for the source language when the target is the home language", async ()
   expect(turnRequests).toMatchObject([{ sourceLang: "pl", targetLang: "en" }]);
 });
 
+it.each([
+  ["translate from Polish to German", "pl", "de"],
+  ["translate from Polish", "pl", "en"],
+])("takes the direction from “%s”", async (command, sourceLang, targetLang) => {
+  await sayAloud(command, "Dzień dobry");
+
+  expect(turnRequests).toMatchObject([{ sourceLang, targetLang }]);
+});
+
 describe("when translation fails", () => {
   beforeEach(() => void mockEndpoint("post", "/utterances", respondWithError("engine_unavailable", 503)));
 

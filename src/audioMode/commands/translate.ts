@@ -5,11 +5,14 @@ import type { Dialogue } from "../dialogue/dialogue";
 import { askDictation, askLanguage } from "../dialogue/questions";
 import { askForeignLanguage, speakTranslation } from "./turns";
 
-export async function runTranslate(dialogue: Dialogue, namedLanguage?: LangCode): Promise<void> {
+export async function runTranslate(dialogue: Dialogue, namedTarget?: LangCode, namedSource?: LangCode): Promise<void> {
   const { homeLanguage } = getProfile();
-  const targetLang = namedLanguage ?? (await askLanguage(dialogue, "audioMode.translate.askTarget"));
+  const impliedTarget = namedSource && namedSource !== homeLanguage ? homeLanguage : undefined;
+  const targetLang = namedTarget ?? impliedTarget ?? (await askLanguage(dialogue, "audioMode.translate.askTarget"));
   const sourceLang =
-    targetLang === homeLanguage ? await askForeignLanguage(dialogue, "audioMode.translate.askSource") : homeLanguage;
+    targetLang === homeLanguage
+      ? await askForeignLanguage(dialogue, "audioMode.translate.askSource", namedSource)
+      : (namedSource ?? homeLanguage);
 
   const text = await askDictation(dialogue, {
     prompt: "audioMode.translate.askText",

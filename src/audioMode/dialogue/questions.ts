@@ -1,6 +1,6 @@
 import { getProfile } from "../../api/account";
 import type { LangCode } from "../../api/types";
-import { matchBareCommand, matchCommand, matchLanguage } from "../matching/matchSpeech";
+import { matchAnswer, matchBareCommand, matchCommand, matchLanguage } from "../matching/matchSpeech";
 import { type Command, CONTROL_COMMANDS, isOneOf } from "../matching/vocabulary";
 import { runControlCommand } from "./controls";
 import type { Dialogue } from "./dialogue";
@@ -59,7 +59,7 @@ export function askChoice<Choice extends Command>(
   choices: Choice[],
 ): Promise<Choice> {
   return askQuestion(dialogue, question, (text, homeLanguage) => {
-    const command = matchCommand(text, homeLanguage);
+    const command = matchAnswer(text, homeLanguage);
     return isOneOf(command, choices) ? command : null;
   });
 }

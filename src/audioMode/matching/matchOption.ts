@@ -22,6 +22,11 @@ export function matchOption<Value>(text: string, options: SpokenOption<Value>[],
   return null;
 }
 
+/** Ignores word boundaries, so it only selects candidates for `matchOption`. */
+export function containsPhrase(text: string, phrases: string[]): boolean {
+  return new RegExp(buildPattern(phrases, "", normalizeWithoutAccents)).test(normalizeWithoutAccents(text));
+}
+
 // Normalized words hold only letters and digits, so they need no escaping.
 function buildPattern(phrases: string[], wordSeparator: string, normalize: Normalizer): string {
   const alternatives = phrases.filter(normalize).map((phrase) =>
