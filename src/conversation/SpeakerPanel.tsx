@@ -1,5 +1,5 @@
-import { type ReactNode, useRef, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { type ComponentProps, type ReactNode, useRef, useState } from "react";
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-native";
 import type { LangCode } from "../api/types";
 import { useIsMicrophoneDenied } from "../audio/microphonePermission";
 import { getTranslator } from "../i18n/i18n";
@@ -33,6 +33,11 @@ export function SpeakerPanel({ speaker, conversation, onType }: Props & { onType
     setIsLanguageListOpen(false);
   }
 
+  // Scrolling to the end would hide the first words of an entry that is taller than the panel.
+  function scrollToEntry({ nativeEvent }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - spacing.md, animated: false });
+  }
+
   return (
     <View style={[styles.panel, { backgroundColor }, speaker === "B" && styles.rotated]}>
       {isLanguageListOpen ? (
@@ -44,13 +49,8 @@ export function SpeakerPanel({ speaker, conversation, onType }: Props & { onType
           />
         </ScrollView>
       ) : (
-        <ScrollView
-          key="transcript"
-          ref={scrollViewRef}
-          onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-          contentContainerStyle={styles.content}
-        >
-          <PanelContent speaker={speaker} conversation={conversation} />
+        <ScrollView key="transcript" ref={scrollViewRef} contentContainerStyle={styles.content}>
+          <PanelContent speaker={speaker} conversation={conversation} onLatestEntryLayout={scrollToEntry} />
         </ScrollView>
       )}
       <SpeakerControls
@@ -64,7 +64,8 @@ export function SpeakerPanel({ speaker, conversation, onType }: Props & { onType
   );
 }
 
-function PanelContent({ speaker, conversation }: Props): ReactNode {
+function PanelContent(props: ComponentProps<typeof SpeakerTranscript>): ReactNode {
+  const { speaker, conversation } = props;
   const { languages, utterances, activeSpeaker, recording, turn } = conversation;
   const isMicrophoneDenied = useIsMicrophoneDenied();
   const language = languages[speaker];
@@ -84,7 +85,7 @@ function PanelContent({ speaker, conversation }: Props): ReactNode {
   if (turn.state.status === "working" || turn.state.request?.speaker === speaker) {
     return <TurnStatus turn={turn} language={language} color={color} />;
   }
-  if (utterances.length > 0) return <SpeakerTranscript speaker={speaker} conversation={conversation} />;
+  if (utterances.length > 0) return <SpeakerTranscript {...props} />;
   if (isMicrophoneDenied && speaker === "A") return <MicrophoneDeniedCard />;
 
   return (

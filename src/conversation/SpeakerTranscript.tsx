@@ -1,6 +1,6 @@
 import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type LayoutChangeEvent, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import type { Utterance } from "../api/types";
 import { getTranslator } from "../i18n/i18n";
@@ -15,11 +15,16 @@ import { createThemedStyles } from "../ui/useTheme";
 import type { Conversation } from "./useConversation";
 
 type Props = { speaker: Speaker; conversation: Conversation };
+type TranscriptProps = Props & { onLatestEntryLayout: (event: LayoutChangeEvent) => void };
 
 /** The conversation as `speaker` reads it: their own language large, the other language beneath. */
-export function SpeakerTranscript({ speaker, conversation }: Props): ReactNode {
+export function SpeakerTranscript({ speaker, conversation, onLatestEntryLayout }: TranscriptProps): ReactNode {
   return conversation.utterances.map((utterance) => (
-    <Animated.View key={utterance.id} entering={FadeIn.duration(TRANSITION_DURATION_MS)}>
+    <Animated.View
+      key={utterance.id}
+      entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+      onLayout={utterance === conversation.utterances.at(-1) ? onLatestEntryLayout : undefined}
+    >
       <TranscriptEntry speaker={speaker} conversation={conversation} utterance={utterance} />
     </Animated.View>
   ));

@@ -8,7 +8,7 @@ import { IconButton } from "../ui/IconButton";
 import { Pressable } from "../ui/Pressable";
 import { SectionLabel } from "../ui/SectionLabel";
 import { Text } from "../ui/Text";
-import { FLOATING_SHADOW, spacing } from "../ui/theme";
+import { FLOATING_SHADOW, MAX_TOOLBAR_FONT_SCALE, spacing } from "../ui/theme";
 import type { ListenChunk } from "./api";
 import { isLiveStatus, useListenSession } from "./listenStore";
 import { TranscriptLine } from "./TranscriptLine";
@@ -28,7 +28,7 @@ export function LiveTranscript({ hasOriginal }: { hasOriginal: boolean }): React
   const scrollOffsetRef = useRef(0);
 
   function scrollToNewest(): void {
-    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: !isMotionReduced });
+    if (lines.length > 0) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: !isMotionReduced });
   }
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
@@ -45,12 +45,18 @@ export function LiveTranscript({ hasOriginal }: { hasOriginal: boolean }): React
   return (
     <View style={styles.transcript}>
       <View style={styles.header}>
-        <SectionLabel role="heading" style={styles.headerItem}>
+        <SectionLabel role="heading" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE} style={styles.headerItem}>
           {t(isLive ? "listen.liveTranscript" : "conversation.transcript")}
         </SectionLabel>
         {hasOriginal && lines.length > 0 && (
           <Pressable style={styles.headerItem} onPress={() => setIsOriginalShown(!isOriginalShown)}>
-            <Text variant="small" weight="bold" color="primaryText" style={styles.toggleLabel}>
+            <Text
+              variant="small"
+              weight="bold"
+              color="primaryText"
+              maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+              style={styles.toggleLabel}
+            >
               {t(isOriginalShown ? "listen.hideOriginal" : "listen.showOriginal")}
             </Text>
           </Pressable>

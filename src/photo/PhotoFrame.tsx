@@ -15,7 +15,13 @@ export function PhotoFrame({ imageUri, children, ...props }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, marginHorizontal: spacing.lg, borderRadius: radius.card, overflow: "hidden" },
+  frame: {
+    flex: 1,
+    marginHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    overflow: "hidden",
+    backgroundColor: "black",
+  },
   // The scale moves the blur's faded edges outside the frame.
   backdrop: { ...StyleSheet.absoluteFill, transform: [{ scale: 1.3 }] },
 });

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   },
   labelText: { flexShrink: 1 },
   stepper: { flexDirection: "row", alignItems: "center" },
-  rate: { minWidth: 52, textAlign: "center" },
+  rate: { minWidth: 56, paddingHorizontal: 6, textAlign: "center" },
 });

@@ -28,7 +28,15 @@ export function LanguageList({ languages, selectedLanguage, onSelect }: Props): 
             labelLanguage={language}
             value={localizedName === nativeName ? undefined : localizedName}
             leading={
-              <Text aria-hidden variant="small" weight="bold" color="primaryText" language="en" style={styles.code}>
+              <Text
+                aria-hidden
+                variant="small"
+                weight="bold"
+                color="primaryText"
+                language="en"
+                allowFontScaling={false}
+                style={styles.code}
+              >
                 {language.toUpperCase()}
               </Text>
             }

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { ActionBar } from "../ui/ActionBar";
 import { IconButton } from "../ui/IconButton";
 import { Select } from "../ui/Select";
+import { useIsNarrowLayout } from "../ui/useIsNarrowLayout";
 import { useLanguageOptions } from "./languageOptions";
 import type { LanguagePair, SourceLanguage } from "./languagePairs";
 import { LanguagePill } from "./LanguagePill";
@@ -14,6 +15,7 @@ type Props = { pair: LanguagePair; onChange: (pair: LanguagePair) => void; onSwa
 export function LanguagePairBar({ pair, onChange, onSwap }: Props): ReactNode {
   const { t } = useTranslation();
   const languageOptions = useLanguageOptions();
+  const selectStyle = useIsNarrowLayout() ? styles.contentWidth : styles.equalWidth;
 
   return (
     <ActionBar>
@@ -22,7 +24,7 @@ export function LanguagePairBar({ pair, onChange, onSwap }: Props): ReactNode {
         value={pair.source}
         options={[{ value: "auto", label: t("languages.auto") }, ...languageOptions]}
         onChange={(source) => onChange({ ...pair, source })}
-        style={styles.select}
+        style={selectStyle}
       >
         <LanguagePill name={t(`languages.${pair.source}`)} />
       </Select>
@@ -32,7 +34,7 @@ export function LanguagePairBar({ pair, onChange, onSwap }: Props): ReactNode {
         value={pair.target}
         options={languageOptions}
         onChange={(target) => onChange({ ...pair, target })}
-        style={styles.select}
+        style={selectStyle}
       >
         <LanguagePill name={t(`languages.${pair.target}`)} color="primaryText" />
       </Select>
@@ -40,4 +42,4 @@ export function LanguagePairBar({ pair, onChange, onSwap }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ select: { flex: 1 } });
+const styles = StyleSheet.create({ equalWidth: { flex: 1 }, contentWidth: { flexGrow: 1, flexShrink: 1 } });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { LangCode } from "../api/types";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
-import type { ColorName } from "../ui/theme";
+import { type ColorName, MAX_TOOLBAR_FONT_SCALE } from "../ui/theme";
 
 type Props = { name: string; color?: ColorName; language?: LangCode };
 
@@ -12,7 +12,14 @@ type Props = { name: string; color?: ColorName; language?: LangCode };
 export function LanguagePill({ name, color, language }: Props): ReactNode {
   return (
     <View style={styles.pill}>
-      <Text weight="bold" color={color} language={language} style={styles.name}>
+      <Text
+        weight="bold"
+        color={color}
+        language={language}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+        style={styles.name}
+      >
         {name}
       </Text>
       <Icon icon={CaretDownIcon} weight="bold" color={color} size={16} />

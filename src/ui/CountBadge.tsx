@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "./Text";
-import { radius } from "./theme";
+import { MAX_TOOLBAR_FONT_SCALE, radius } from "./theme";
 import { createThemedStyles } from "./useTheme";
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -13,7 +13,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
 
   return (
     <View aria-hidden style={styles.badge}>
-      <Text variant="caption" weight="bold" color="onPrimary">
+      <Text variant="caption" weight="bold" color="onPrimary" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

@@ -9,18 +9,20 @@ import type { IconComponent } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import { Text } from "./Text";
 import { spacing } from "./theme";
+import { useIsNarrowLayout } from "./useIsNarrowLayout";
 
 type Props = { icon: IconComponent; title: string; description: string };
 
 /** Explains a denied permission and links to the system settings. */
 export function PermissionCard({ icon, title, description }: Props): ReactNode {
   const { t } = useTranslation();
+  const isNarrowLayout = useIsNarrowLayout();
   useAnnouncement(title);
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconBadge icon={icon} tone="error" />
+        {!isNarrowLayout && <IconBadge icon={icon} tone="error" />}
         <View style={styles.texts}>
           <Text weight="bold">{title}</Text>
           <Text variant="small" color="textSecondary">

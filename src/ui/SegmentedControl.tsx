@@ -4,7 +4,7 @@ import { getCardSurface } from "./Card";
 import { Pressable } from "./Pressable";
 import type { SelectOption } from "./Select";
 import { Text } from "./Text";
-import { radius, spacing } from "./theme";
+import { MAX_TOOLBAR_FONT_SCALE, radius, spacing } from "./theme";
 import { createThemedStyles } from "./useTheme";
 
 type Props<Value extends string> = { value: Value; options: SelectOption<Value>[]; onChange: (value: Value) => void };
@@ -24,7 +24,12 @@ export function SegmentedControl<Value extends string>({ value, options, onChang
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text weight="bold" color={isSelected ? "onPrimary" : "textSecondary"} language={option.language}>
+            <Text
+              weight="bold"
+              color={isSelected ? "onPrimary" : "textSecondary"}
+              language={option.language}
+              maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Pressable>
@@ -44,7 +49,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   segment: {
     flexGrow: 1,
-    minWidth: "30%",
+    minWidth: "20%",
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: spacing.sm,

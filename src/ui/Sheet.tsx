@@ -10,6 +10,7 @@ import { IconButton } from "./IconButton";
 import { ModalLayer } from "./ModalLayer";
 import { Text } from "./Text";
 import { radius, spacing } from "./theme";
+import { useIsNarrowLayout } from "./useIsNarrowLayout";
 import { createThemedStyles } from "./useTheme";
 
 /** The state of the surrounding sheet, or null outside one. */
@@ -36,6 +37,7 @@ export function Sheet({ title, badge, detail, isContentDraggable = true, onClose
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrowLayout = useIsNarrowLayout();
   const sheetRef = useRef<BottomSheet>(null);
   const titleRef = useRef<View>(null);
   const [hasOpened, setHasOpened] = useState(false);
@@ -79,10 +81,12 @@ export function Sheet({ title, badge, detail, isContentDraggable = true, onClose
           <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
             {badge}
             <View style={styles.header}>
-              <View ref={titleRef} accessible role="heading" style={styles.title}>
-                <Text variant="title">{title}</Text>
+              <View style={styles.titles}>
+                <View ref={titleRef} accessible role="heading">
+                  <Text variant={isNarrowLayout ? "heading" : "title"}>{title}</Text>
+                </View>
+                {detail ? <Text color="textSecondary">{detail}</Text> : null}
               </View>
-              {detail ? <Text color="textSecondary">{detail}</Text> : null}
               {!badge && <IconButton label={t("common.close")} icon={XIcon} iconWeight="bold" onPress={dismissSheet} />}
             </View>
             <SheetStateContext value={hasOpened ? "open" : "opening"}>{children}</SheetStateContext>
@@ -116,5 +120,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  title: { flex: 1 },
+  titles: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
 }));

@@ -9,7 +9,7 @@ import { Avatar } from "../../ui/Avatar";
 import { CountBadge } from "../../ui/CountBadge";
 import { Pressable } from "../../ui/Pressable";
 import { Text } from "../../ui/Text";
-import { spacing } from "../../ui/theme";
+import { MAX_TOOLBAR_FONT_SCALE, spacing } from "../../ui/theme";
 import { useIsNarrowLayout } from "../../ui/useIsNarrowLayout";
 import { formatWithSender, getMessageContent } from "../messageContent";
 import { getLastActivityTime } from "../sync/roomList";
@@ -41,7 +41,13 @@ export function RoomRow({ room }: { room: Room }): ReactNode {
           <Text weight="bold" numberOfLines={lineCount} style={styles.fill}>
             {name}
           </Text>
-          <Text variant="small" weight={hasUnread ? "bold" : "regular"} color={color} style={styles.time}>
+          <Text
+            variant="small"
+            weight={hasUnread ? "bold" : "regular"}
+            color={color}
+            maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+            style={styles.time}
+          >
             {time}
           </Text>
         </View>

@@ -16,7 +16,9 @@ import { RowGroup } from "../../ui/RowGroup";
 import { Sheet } from "../../ui/Sheet";
 import { Text } from "../../ui/Text";
 import { radius, spacing } from "../../ui/theme";
+import { useIsNarrowLayout } from "../../ui/useIsNarrowLayout";
 import { createThemedStyles } from "../../ui/useTheme";
+import { formatDetails } from "../chat/formatDetails";
 import { MAX_ROOM_MEMBERS } from "../limits";
 import type { Member, Room } from "../types";
 import { ActionRow } from "./ActionRow";
@@ -83,7 +85,10 @@ type MemberRowProps = { member: Member; isSelf: boolean; onOpenOptions: (() => v
 function MemberRow({ member, isSelf, onOpenOptions }: MemberRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
   const name = member.displayName;
+  const languageName = t(`languages.${member.language}`);
+  const isOwner = member.role === "owner";
   const ownerBadge = (
     <View style={styles.ownerBadge}>
       <Text variant="small" weight="semibold" color="primaryText">
@@ -104,9 +109,9 @@ function MemberRow({ member, isSelf, onOpenOptions }: MemberRowProps): ReactNode
   return (
     <RowContent
       label={isSelf ? t("rooms.members.self", { name }) : name}
-      description={t(`languages.${member.language}`)}
+      description={isOwner && isNarrowLayout ? formatDetails([t("rooms.members.owner"), languageName]) : languageName}
       leading={<Avatar name={name} />}
-      trailing={member.role === "owner" ? ownerBadge : optionsButton}
+      trailing={isOwner ? !isNarrowLayout && ownerBadge : optionsButton}
     />
   );
 }
