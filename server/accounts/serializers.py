@@ -5,19 +5,34 @@ from rest_framework import serializers
 from accounts.models import MAX_DISPLAY_NAME_LENGTH, MAX_SPEECH_RATE, MAX_VOICE_ID_LENGTH, MIN_SPEECH_RATE, User
 from accounts.services import update_profile
 from accounts.sign_in import SignInResult
-from config.fields import LanguageField, NormalizedTextField
+from config.fields import LanguageField, SingleLineTextField
 from engine.languages import LangCode
 
 MAX_EMAIL_LENGTH = 254
 MAX_PASTED_CODE_LENGTH = 100
+KEYBOARD_PUNCTUATION = str.maketrans("。’", ".'")
+
+
+def validate_smtp_address(email: str) -> None:
+    """Django's EmailValidator accepts non-ASCII characters that its SMTP backend cannot encode."""
+    local_part, _, domain = email.rpartition("@")
+    has_symbol = any(unicodedata.category(character)[0] in "PS" for character in set(domain) - {".", "-"})
+    if has_symbol or not local_part.isascii():
+        raise serializers.ValidationError("email has a symbol in its domain or a non-ASCII local part")
+    try:
+        domain.encode("idna")
+    except UnicodeError:
+        raise serializers.ValidationError("email domain has no IDNA encoding") from None
 
 
 class NormalizedEmailField(serializers.EmailField):
     """Lowercases an address, converts full-width characters, and drops the invisible ones that pasting adds."""
 
+    default_validators = [validate_smtp_address]
+
     def to_internal_value(self, data: str) -> str:
-        email = unicodedata.normalize("NFKC", super().to_internal_value(data)).lower()
-        return "".join(character for character in email if unicodedata.category(character) != "Cf").strip()
+        email = unicodedata.normalize("NFKC", super().to_internal_value(data)).lower().translate(KEYBOARD_PUNCTUATION)
+        return "".join(character for character in email if unicodedata.category(character) != "Cf").strip(" .")
 
 
 class SignInCodeSerializer(serializers.Serializer[None]):
@@ -37,7 +52,7 @@ class SignInSerializer(serializers.Serializer[None]):
 class ProfileSerializer(serializers.Serializer[User]):
     id = serializers.UUIDField(read_only=True)
     email = serializers.EmailField(read_only=True)
-    displayName = NormalizedTextField(
+    displayName = SingleLineTextField(
         source="display_name", max_length=MAX_DISPLAY_NAME_LENGTH, help_text="Empty until the profile is set up."
     )
     homeLanguage = LanguageField(source="home_language")

@@ -19,3 +19,10 @@ class NormalizedTextField(serializers.CharField):
         if not self.allow_blank and all(unicodedata.category(character) in INVISIBLE_CATEGORIES for character in text):
             self.fail("blank")
         return text
+
+
+class SingleLineTextField(NormalizedTextField):
+    """A name or title. Each run of white space, such as a pasted line break, becomes one space."""
+
+    def to_internal_value(self, data: str) -> str:
+        return " ".join(super().to_internal_value(data).split())

@@ -3,7 +3,7 @@ from datetime import timedelta
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from config.fields import LanguageField, NormalizedTextField
+from config.fields import LanguageField, SingleLineTextField
 from listen.models import ListenChunkStatus
 from listen.serializers import ListenChunkSerializer, SummaryChunkSerializer
 from photos.serializers import PhotoScanSerializer
@@ -14,7 +14,7 @@ from translation.serializers import UtteranceSerializer
 class SessionSerializer(serializers.Serializer[Session]):
     id = serializers.UUIDField(read_only=True)
     type = serializers.ChoiceField(SessionType.choices, read_only=True)
-    title = NormalizedTextField(max_length=MAX_TITLE_LENGTH)
+    title = SingleLineTextField(max_length=MAX_TITLE_LENGTH)
     langA = LanguageField(source="lang_a", read_only=True)
     langB = LanguageField(source="lang_b", read_only=True, allow_null=True)
     startedAt = serializers.DateTimeField(source="started_at", read_only=True)

@@ -9,19 +9,19 @@ EMAIL = "ana@example.com"
 
 @pytest.fixture
 def request_code(db):
-    def post(email=EMAIL, language="en", **extra):
+    def post_email(email=EMAIL, language="en", **extra):
         return APIClient().post("/auth/request-code", {"email": email, "language": language}, **extra)
 
-    return post
+    return post_email
 
 
 @pytest.fixture
 def receive_code(request_code, mailoutbox):
-    def receive(email=EMAIL, language="en"):
+    def read_mailed_code(email=EMAIL, language="en"):
         request_code(email, language)
         return re.search(r"\b[0-9]{6}\b", mailoutbox[-1].subject).group()
 
-    return receive
+    return read_mailed_code
 
 
 @pytest.fixture
@@ -33,10 +33,10 @@ def verify_code(db):
 def connect_receiver(request):
     """Return a function that connects a Mock to a signal until the test ends."""
 
-    def connect(signal):
+    def connect_mock(signal):
         receiver = Mock()
         signal.connect(receiver)
         request.addfinalizer(lambda: signal.disconnect(receiver))
         return receiver
 
-    return connect
+    return connect_mock

@@ -64,6 +64,12 @@ def test_display_name_length_is_counted_after_trimming_and_nfc(api_client):
     assert response.json()["displayName"] == "\u1ec5" * 40
 
 
+def test_pasted_display_name_becomes_one_line(api_client):
+    response = api_client.patch("/profile", {"displayName": "Ana\r\nde  Wit"})
+
+    assert response.json()["displayName"] == "Ana de Wit"
+
+
 def test_email_is_read_only(api_client, user):
     response = api_client.patch("/profile", {"email": "other@example.com"})
 

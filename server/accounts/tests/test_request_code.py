@@ -14,11 +14,21 @@ def one_request_per_address(settings):
     settings.RATE_LIMIT_OVERRIDES = {CODE_REQUESTS_PER_ADDRESS.name: 1}
 
 
-def test_mails_the_normalized_address(request_code, mailoutbox):
-    response = request_code(" Ana@Example.com ")
+@pytest.mark.parametrize(
+    ("typed_email", "expected_email"),
+    [
+        (" Ana@Example.com ", "ana@example.com"),
+        ("ana@example.com. ", "ana@example.com"),
+        ("ana@example。com", "ana@example.com"),
+        ("o’brien@example.com", "o'brien@example.com"),
+        ("ana@Müller.example", "ana@müller.example"),
+    ],
+)
+def test_mails_the_normalized_address(request_code, mailoutbox, typed_email, expected_email):
+    response = request_code(typed_email)
 
     assert response.status_code == 204
-    assert [mail.to for mail in mailoutbox] == [["ana@example.com"]]
+    assert [mail.to for mail in mailoutbox] == [[expected_email]]
 
 
 @pytest.mark.parametrize("language", LangCode.values)
@@ -55,7 +65,18 @@ def test_response_does_not_reveal_whether_an_account_exists(request_code, user):
 
 
 @pytest.mark.parametrize(
-    "email", ["", "ana", "ana@example.com\nBcc: bob@example.com", "a" * 250 + "@example.com", None]
+    "email",
+    [
+        None,
+        "",
+        "ana",
+        "ana@example.com\nBcc: bob@example.com",
+        "a" * 250 + "@example.com",
+        "ırem@example.com",
+        "ana@example.com”",
+        "ana@example.com\ufffc",
+        f"ana@{'ü' * 60}.example",
+    ],
 )
 def test_rejects_invalid_email(request_code, email):
     assert get_error(request_code(email)) == (400, "invalid_request")
