@@ -27,4 +27,5 @@ SPEECH_BASE_URL: str = env.str("SPEECH_BASE_URL", default="")
 SPEECH_MODEL: str = env.str("SPEECH_MODEL", default="")
 
 ALLOWED_EMAIL_DOMAINS: list[str] = []
-RATE_LIMIT_OVERRIDES: dict[str, int] = {}
+# Developers and browser tests sign in with the same test logins many times.
+RATE_LIMIT_OVERRIDES = {"code_requests_per_email": 100_000, "code_requests_per_address": 100_000}

@@ -10,5 +10,3 @@ E2E_DIRECTORY = SERVER_DIRECTORY / ".e2e"
 MEDIA_ROOT = E2E_DIRECTORY / "media"
 EMAIL_BACKEND = "django.core.mail.backends.filebased.EmailBackend"
 EMAIL_FILE_PATH = E2E_DIRECTORY / "mail"
-
-RATE_LIMIT_OVERRIDES = {"code_requests_per_email": 100_000, "code_requests_per_address": 100_000}

@@ -3,3 +3,4 @@
 from dev.base_settings import *
 
 CELERY_TASK_EAGER_PROPAGATES = True
+RATE_LIMIT_OVERRIDES = {}
