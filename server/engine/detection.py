@@ -33,3 +33,8 @@ def detect_language(text: str) -> LanguageDetection:
         candidates=tuple(weights)[:CANDIDATE_COUNT],
         confidence=max(weights.values()) / sum(weights.values()),
     )
+
+
+def is_valid_japanese_script(text: str) -> bool:
+    """Lingua reports any text without kana as Chinese. Only a letter that Shift JIS lacks rules out Japanese."""
+    return all(character.encode("shift_jis", errors="ignore") for character in text if character.isalpha())

@@ -17,6 +17,7 @@ from engine.interface import (
 from engine.languages import LangCode
 from engine.llm import LanguageModel
 from engine.model_server import create_client
+from engine.ocr.installation import validate_tesseract_installation
 from engine.ocr.pipeline import run_ocr
 from engine.ocr.results import OcrResult
 from engine.speech import SpeechModel
@@ -72,6 +73,7 @@ class ProductionEngine(TranslationEngine):
         return summarize_window(self._language_model, window_text, previous_overview, language)
 
     def run_ocr(self, image: Image, language: LangCode | None) -> OcrResult:
+        validate_tesseract_installation()
         return run_ocr(image, language)
 
 

@@ -22,17 +22,17 @@ CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b-\x1f\x7f]")
 
 
 def retry_invalid_output(
-    generate: Callable[[float], Result], temperatures: tuple[float, float], deadline: float
+    generate_output: Callable[[float], Result], temperatures: tuple[float, float], deadline: float
 ) -> Result:
-    """Call `generate(temperature)`, and once more if its output is invalid before `deadline`."""
+    """Call `generate_output(temperature)`, and once more if its output is invalid before `deadline`."""
     first_temperature, retry_temperature = temperatures
     try:
-        return generate(first_temperature)
+        return generate_output(first_temperature)
     except InvalidModelOutputError as error:
         if time.monotonic() >= deadline:
             raise
         logger.warning("retrying invalid model output: %s", error)
-    return generate(retry_temperature)
+    return generate_output(retry_temperature)
 
 
 def clean_output(text: str) -> str:

@@ -7,4 +7,5 @@ class PhotosConfig(AppConfig):
     name = "photos"
 
     def ready(self) -> None:
+        import_module("photos.checks")
         import_module("photos.receivers")

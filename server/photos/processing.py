@@ -5,7 +5,7 @@ from dataclasses import asdict
 from datetime import timedelta
 
 from django.db import transaction
-from django.db.models import F, QuerySet
+from django.db.models import QuerySet
 from django.db.models.functions import Now
 
 from config.database import release_database_connection
@@ -19,8 +19,9 @@ from photos.models import PhotoBlock, PhotoScan, ScanStatus
 from translation.models import Session
 from translation.sessions import build_default_title
 
-# Longer than an engine call, and renewed with each stored result.
+# Longer than a model call, and renewed with each stored result. If recognition outlasts it, the first result is kept.
 CLAIM_DURATION = timedelta(seconds=BACKGROUND_TIMEOUT_SECONDS + 10)
+MAX_REJECTED_LINE_COUNT = 5
 
 
 class StaleScanError(Exception):
@@ -94,18 +95,21 @@ def translate_scan(scan: PhotoScan) -> None:
     try:
         translate_blocks(scan, list(scan.blocks.filter(translated=None)))
     except InvalidModelOutputError:
-        for block in scan.blocks.filter(translated=None):
-            translate_single_block(scan, block)
+        translate_blocks_separately(scan)
 
 
-def translate_single_block(scan: PhotoScan, block: PhotoBlock) -> None:
-    """A misread line keeps its text, so that it cannot fail a page whose previous block the model translated."""
-    try:
-        translate_blocks(scan, [block])
-    except InvalidModelOutputError:
-        follows_translation = scan.blocks.filter(index=block.index - 1).exclude(translated=F("text")).exists()
-        if block.line_count > 1 or not follows_translation:
-            raise
+def translate_blocks_separately(scan: PhotoScan) -> None:
+    """A few misread lines, such as a logo, keep their text instead of failing the page."""
+    max_rejected_count = min(MAX_REJECTED_LINE_COUNT, scan.blocks.count() // 2)
+    rejected_blocks = []
+    for block in scan.blocks.filter(translated=None):
+        try:
+            translate_blocks(scan, [block])
+        except InvalidModelOutputError:
+            rejected_blocks.append(block)
+            if block.line_count > 1 or len(rejected_blocks) > max_rejected_count:
+                raise
+    for block in rejected_blocks:
         store_translation(scan, block, Translation(block.text))
 
 

@@ -11,9 +11,9 @@ from engine.languages import LangCode
 from engine.ocr import tesseract
 from engine.ocr.parallel import map_batches_in_parallel
 from engine.ocr.prediction import Prediction
+from engine.ocr.text import WORD
 
-AFFECTED_LANGUAGES = frozenset({LangCode.TR, LangCode.PL, LangCode.LV})
-WORD = re.compile(r"[^\W\d]+")
+DIACRITIC_LANGUAGES = frozenset({LangCode.TR, LangCode.PL, LangCode.LV})
 UNDECOMPOSED_LETTERS = str.maketrans("ıłŁ", "ilL")
 
 
@@ -36,7 +36,7 @@ def copy_diacritics(source: str, target: str) -> str:
 def restore_diacritics(
     predictions: list[Prediction], line_images: Sequence[MatLike], language: LangCode
 ) -> list[Prediction]:
-    if language not in AFFECTED_LANGUAGES & tesseract.list_installed_languages():
+    if language not in DIACRITIC_LANGUAGES & tesseract.list_installed_languages():
         return predictions
     references = map_batches_in_parallel(lambda batch: tesseract.recognize_lines(batch, [language]), line_images)
     return [

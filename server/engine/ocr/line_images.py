@@ -59,6 +59,14 @@ def extract_ink(line_image: MatLike) -> MatLike:
     return np.asarray(np.interp(ink, [background_level, text_level + 1], [0, 255]), np.uint8)
 
 
+def measure_background_color(pixels: MatLike, box: RotatedBox) -> str:
+    """Return the color between the letters as "#rrggbb". The border of `box` can lie on the frame of a sign."""
+    step = max(int(box.h) // LINE_HEIGHT_PIXELS, 1)
+    sample = crop_box(pixels, box)[::step, ::step]
+    red, green, blue = np.median(sample[extract_ink(sample) == 0], axis=0).astype(int)
+    return f"#{red:02x}{green:02x}{blue:02x}"
+
+
 def remove_border_ink(ink: MatLike) -> MatLike:
     """Erase shapes that touch the border and miss the center: parts of adjacent lines, and the frame of a sign."""
     _, labels = cv2.connectedComponents((ink > MIN_INK_LEVEL).astype(np.uint8))

@@ -13,7 +13,7 @@ from engine.ocr.geometry import merge_overlapping_boxes
 from engine.ocr.layout.lines import TextLine
 from engine.ocr.layout.page import analyze_layout
 from engine.ocr.layout.paragraphs import Paragraph
-from engine.ocr.line_images import crop_box, extract_line_image, get_border
+from engine.ocr.line_images import extract_line_image, measure_background_color
 from engine.ocr.orientation import find_page_rotation, orient_line
 from engine.ocr.page_language import detect_page_language
 from engine.ocr.prediction import Prediction
@@ -49,8 +49,9 @@ def read_lines(
 
 
 def build_block(paragraph: Paragraph, pixels: MatLike) -> TextBlock:
-    red, green, blue = np.median(get_border(crop_box(pixels, paragraph.box)), axis=0).astype(int)
-    return TextBlock(paragraph.text, paragraph.box, paragraph.line_count, f"#{red:02x}{green:02x}{blue:02x}")
+    return TextBlock(
+        paragraph.text, paragraph.box, paragraph.line_count, measure_background_color(pixels, paragraph.box)
+    )
 
 
 def run_ocr(image: Image, language: LangCode | None) -> OcrResult:

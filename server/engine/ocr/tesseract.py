@@ -15,12 +15,12 @@ from cv2.typing import MatLike
 from PIL import Image
 
 from engine.errors import EngineUnavailableError
+from engine.interface import BACKGROUND_TIMEOUT_SECONDS
 from engine.languages import LangCode
 from engine.ocr.line_images import extract_ink, remove_border_ink
 from engine.ocr.prediction import Prediction
 from engine.ocr.text import normalize_text
 
-TIMEOUT_SECONDS = 120
 PADDING_PIXELS = 10
 SINGLE_LINE_OPTIONS = ("--psm", "7", "-c", "tessedit_do_invert=0", "-c", "preserve_interword_spaces=1")
 # Thai is scored per character instead of per word, which rates even noise at about 0.7.
@@ -57,7 +57,11 @@ def run_tesseract(*arguments: str, stdin: bytes = b"") -> str:
     environment = {**os.environ, "OMP_THREAD_LIMIT": "1"}
     try:
         return subprocess.check_output(
-            ["tesseract", *arguments], input=stdin, stderr=subprocess.DEVNULL, env=environment, timeout=TIMEOUT_SECONDS
+            ["tesseract", *arguments],
+            input=stdin,
+            stderr=subprocess.DEVNULL,
+            env=environment,
+            timeout=BACKGROUND_TIMEOUT_SECONDS,
         ).decode()
     except (OSError, subprocess.SubprocessError) as error:
         raise EngineUnavailableError(f"tesseract failed: {error}") from error

@@ -45,12 +45,12 @@ def test_accepts_repetition_that_source_explains(production_engine, llm_server, 
 
 
 def test_does_not_retry_after_deadline():
-    generate = Mock(side_effect=InvalidModelOutputError)
+    generate_output = Mock(side_effect=InvalidModelOutputError)
 
     with pytest.raises(InvalidModelOutputError):
-        retry_invalid_output(generate, (0.0, 0.5), deadline=time.monotonic())
+        retry_invalid_output(generate_output, (0.0, 0.5), deadline=time.monotonic())
 
-    assert generate.call_count == 1
+    assert generate_output.call_count == 1
 
 
 def test_clean_output_removes_control_characters():

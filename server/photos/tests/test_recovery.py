@@ -121,12 +121,13 @@ def test_unexpected_error_fails_the_scan(engine):
     assert get_outcome() == (ScanStatus.FAILED, "server_error")
 
 
-def test_one_untranslatable_line_keeps_its_text(engine):
-    reject_texts(engine, [MENU_LINES[1]])
+@pytest.mark.parametrize("index", [0, 1])
+def test_one_untranslatable_line_keeps_its_text(engine, index):
+    reject_texts(engine, [MENU_LINES[index]])
 
     create_processed_scan()
 
-    assert get_translations()[1:3] == [MENU_LINES[1], f"[en] {MENU_LINES[2]}"]
+    assert get_translations()[index : index + 2] == [MENU_LINES[index], f"[en] {MENU_LINES[index + 1]}"]
 
 
 @pytest.mark.parametrize("rejected_texts", [MENU_LINES, MENU_LINES[3:]])
@@ -136,6 +137,14 @@ def test_repeated_invalid_output_fails_the_scan(engine, rejected_texts):
     create_processed_scan()
 
     assert get_outcome() == (ScanStatus.FAILED, "translation_failed")
+
+
+def test_failed_scan_leaves_every_rejected_line_for_the_retry(engine):
+    reject_texts(engine, MENU_LINES[3:])
+
+    create_processed_scan()
+
+    assert set(get_translations()[3:]) == {None}
 
 
 def test_retry_continues_a_failed_scan(api_client, post_scan, engine):

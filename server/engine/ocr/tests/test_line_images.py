@@ -1,7 +1,14 @@
 import numpy as np
 import pytest
 
-from engine.ocr.line_images import LINE_HEIGHT_PIXELS, extract_ink, remove_border_ink, straighten_line
+from engine.ocr.line_images import (
+    LINE_HEIGHT_PIXELS,
+    extract_ink,
+    measure_background_color,
+    remove_border_ink,
+    straighten_line,
+)
+from engine.ocr.results import RotatedBox
 
 LINE_WIDTH_PIXELS = 800
 BLACK = (0, 0, 0)
@@ -24,6 +31,13 @@ def test_extracts_text_of_any_color(colors):
     mask = build_stroke_mask()
 
     assert np.array_equal(extract_ink(paint_mask(mask, *colors)) > 127, mask)
+
+
+def test_background_color_ignores_the_frame_of_a_sign():
+    framed_mask = np.pad(build_stroke_mask(), 3, constant_values=True)
+    sign = paint_mask(framed_mask, WHITE, background_color=(0x10, 0x70, 0x40))
+
+    assert measure_background_color(sign, RotatedBox(0, 0, sign.shape[1], sign.shape[0], 0)) == "#107040"
 
 
 def test_removes_descenders_of_the_line_above():
