@@ -50,26 +50,27 @@ def load_summary_snapshot(session_id: UUID) -> SummarySnapshot:
     return SummarySnapshot(session, status, session.summary_chunks.last())
 
 
-def summarize_next_window(session_id: UUID) -> None:
+def summarize_next_window(session_id: UUID) -> bool:
+    """Return False when nothing is pending, or when another task stored this window first and so continues."""
     session = Session.objects.filter(id=session_id).first()
     rows = get_pending_chunks(session_id).values_list("number", "offset_ms", "utterance__source_text")
     if session is None or not rows:
-        return
+        return False
     window = select_next_window([TranscriptLine._make(row) for row in rows])
     release_database_connection()
     summary = get_engine().summarize_transcript(
         join_lines(window), previous_overview=session.summary or "", language=get_target_lang(session)
     )
-    store_summary(session, window, summary)
+    return store_summary(session, window, summary)
 
 
 @transaction.atomic
-def store_summary(snapshot: Session, window: list[TranscriptLine], summary: Summary) -> None:
+def store_summary(snapshot: Session, window: list[TranscriptLine], summary: Summary) -> bool:
     """Store `summary`, unless another task has changed the overview or covered `window` since `snapshot` was read."""
     session = Session.objects.select_for_update().filter(id=snapshot.id, summary=snapshot.summary).first()
     chunks = get_pending_chunks(snapshot.id).filter(number__in=[line.number for line in window])
     if session is None or chunks.count() != len(window):
-        return
+        return False
     chunks.update(summary_state=None)
     SummaryChunk.objects.create(
         session=session,
@@ -78,3 +79,4 @@ def store_summary(snapshot: Session, window: list[TranscriptLine], summary: Summ
     )
     session.summary = summary.overview
     session.save()
+    return True

@@ -23,8 +23,8 @@ EMPTY_SESSION_RETENTION = timedelta(days=30)
 @shared_task
 def summarize_pending_chunks(session_id: UUID) -> None:
     try:
-        while get_pending_chunks(session_id).exists():
-            summarize_next_window(session_id)
+        while summarize_next_window(session_id):
+            pass
     except EngineError as error:
         logger.warning("summary failed for session_id=%s: %s", session_id, error)
         get_pending_chunks(session_id).update(summary_state=SummaryState.FAILED)

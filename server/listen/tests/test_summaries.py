@@ -86,17 +86,31 @@ def test_task_leaves_newer_speech_for_next_refresh(session, engine):
     assert [call.args[0] for call in engine.summarize_transcript.call_args_list] == ["Requested."]
 
 
-@pytest.mark.django_db(transaction=True)
-def test_concurrent_tasks_store_one_summary(session, engine):
-    ListenChunkFactory(session=session, summary_state=SummaryState.PENDING)
+def run_two_tasks_on_the_same_window(session, engine):
     barrier = Barrier(2, timeout=30)
 
     def wait_for_other_task(*args, **kwargs):
         barrier.wait()
+        engine.summarize_transcript.side_effect = None
         return DEFAULT
 
     engine.summarize_transcript.side_effect = wait_for_other_task
-
     run_concurrently(summarize_pending_chunks, [session.id] * 2)
 
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_tasks_store_one_summary(session, engine):
+    ListenChunkFactory(session=session, summary_state=SummaryState.PENDING)
+
+    run_two_tasks_on_the_same_window(session, engine)
+
     assert session.summary_chunks.count() == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_only_one_of_concurrent_tasks_continues_with_the_backlog(session, engine):
+    ListenChunkFactory.create_batch(30, session=session, summary_state=SummaryState.PENDING)
+
+    run_two_tasks_on_the_same_window(session, engine)
+
+    assert len(engine.summarize_transcript.call_args_list) == session.summary_chunks.count() + 1
