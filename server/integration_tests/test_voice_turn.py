@@ -7,12 +7,11 @@ import pytest
 
 from accounts.tokens import issue_token
 from config.asgi import application
-from config.environment import SERVER_DIRECTORY
+from engine.tests.audio_clips import STATION_M4A
 
 pytestmark = [pytest.mark.integration, pytest.mark.django_db(transaction=True)]
 
-CLIP_PATH = SERVER_DIRECTORY / "engine/tests/clips/where-is-the-station.m4a"
-FILES = {"audio": (CLIP_PATH.name, CLIP_PATH.read_bytes(), "audio/mp4")}
+FILES = {"audio": ("clip.m4a", STATION_M4A, "audio/mp4")}
 
 
 @pytest.fixture

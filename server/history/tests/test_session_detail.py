@@ -1,9 +1,8 @@
 from uuid import uuid4
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
+from config.tests.queries import count_queries
 from history.tests.factories import SavedSessionFactory
 from listen.models import ListenChunkStatus
 from listen.tests.factories import ListenChunkFactory
@@ -57,14 +56,11 @@ def test_detail_is_compressed(api_client, listen_session):
     assert response.headers["Content-Encoding"] == "gzip"
 
 
-def test_query_count_does_not_grow_with_transcript(api_client, listen_session, django_assert_num_queries):
-    with CaptureQueriesContext(connection) as empty_session_queries:
-        api_client.get(f"/sessions/{listen_session.id}")
-    expected_query_count = len(empty_session_queries)
+def test_query_count_does_not_grow_with_transcript(api_client, listen_session):
+    expected_count = count_queries(api_client.get, f"/sessions/{listen_session.id}")
     ListenChunkFactory.create_batch(20, session=listen_session)
 
-    with django_assert_num_queries(expected_query_count):
-        api_client.get(f"/sessions/{listen_session.id}")
+    assert count_queries(api_client.get, f"/sessions/{listen_session.id}") == expected_count
 
 
 def test_rename_stores_trimmed_title(api_client, conversation):

@@ -3,10 +3,9 @@ from base64 import b64encode
 from datetime import timedelta
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
+from config.tests.queries import count_queries
 from history.pagination import SessionPagination
 from history.tests.factories import SavedSessionFactory
 from translation.models import SessionType
@@ -110,12 +109,9 @@ def test_search_rejects_nul_character(api_client):
     assert api_client.get("/sessions", {"search": "a\x00"}).json()["code"] == "invalid_request"
 
 
-def test_query_count_does_not_grow_with_history(api_client, user, django_assert_num_queries):
+def test_query_count_does_not_grow_with_history(api_client, user):
     SavedSessionFactory(user=user)
-    with CaptureQueriesContext(connection) as single_session_queries:
-        api_client.get("/sessions")
-    expected_query_count = len(single_session_queries)
+    expected_count = count_queries(api_client.get, "/sessions")
     SavedSessionFactory.create_batch(20, user=user)
 
-    with django_assert_num_queries(expected_query_count):
-        api_client.get("/sessions")
+    assert count_queries(api_client.get, "/sessions") == expected_count

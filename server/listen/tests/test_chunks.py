@@ -1,8 +1,7 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from config.tests.concurrency import run_concurrently
+from config.tests.queries import count_queries
 from dev.fake_engine import FAKE_IDIOM_NOTE, FAKE_TRANSCRIPT
 from engine.errors import (
     AudioTooLongError,
@@ -157,12 +156,9 @@ def test_chunks_are_rate_limited(upload_chunk, settings):
     assert upload_chunk(1).json()["code"] == "rate_limited"
 
 
-def test_query_count_does_not_grow_with_transcript(upload_chunk, session, django_assert_num_queries):
+def test_query_count_does_not_grow_with_transcript(upload_chunk, session):
     upload_chunk(0)
-    with CaptureQueriesContext(connection) as early_queries:
-        upload_chunk(1)
-    early_query_count = len(early_queries)
+    expected_count = count_queries(upload_chunk, 1)
     ListenChunkFactory.create_batch(30, session=session)
 
-    with django_assert_num_queries(early_query_count):
-        upload_chunk(32)
+    assert count_queries(upload_chunk, 32) == expected_count

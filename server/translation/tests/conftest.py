@@ -3,21 +3,19 @@ from uuid import uuid4
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
-from config.environment import SERVER_DIRECTORY
-
-CLIP_PATH = SERVER_DIRECTORY / "engine/tests/clips/where-is-the-station.m4a"
+from engine.tests.audio_clips import STATION_M4A
 
 
 @pytest.fixture
 def clip():
-    return SimpleUploadedFile(CLIP_PATH.name, CLIP_PATH.read_bytes())
+    return SimpleUploadedFile("clip.m4a", STATION_M4A)
 
 
 @pytest.fixture
 def post_turn(api_client):
     """Return a function that posts a typed English-to-Dutch turn. A field given as None is omitted."""
 
-    def post(**overrides):
+    def post_fields(**overrides):
         fields = {
             "id": uuid4(),
             "sessionId": uuid4(),
@@ -31,4 +29,4 @@ def post_turn(api_client):
         body = {name: value for name, value in fields.items() if value is not None}
         return api_client.post("/utterances", body, format="multipart" if "audio" in body else "json")
 
-    return post
+    return post_fields
