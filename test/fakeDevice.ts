@@ -56,7 +56,7 @@ const fakeFileStorage: FileStorage = {
 
 export const fakeServices: DeviceServices = {
   tokenStorage: {
-    getItemAsync: async (key) => fakeDevice.secrets.get(key) ?? null,
+    getItemAsync: jest.fn(async (key) => fakeDevice.secrets.get(key) ?? null),
     setItemAsync: async (key, value) => void fakeDevice.secrets.set(key, value),
     deleteItemAsync: async (key) => void fakeDevice.secrets.delete(key),
   },

@@ -13,8 +13,10 @@ export function getToken(): string | null {
   return currentToken;
 }
 
+/** Rejects, and deletes nothing, if the keychain cannot be read. */
 export async function loadAccount(): Promise<void> {
-  [currentToken] = await Promise.all([getServices().tokenStorage.getItemAsync(TOKEN_KEY), useAccount.loadState()]);
+  await useAccount.loadState();
+  currentToken = await getServices().tokenStorage.getItemAsync(TOKEN_KEY);
   // The iOS keychain outlasts a reinstall and a backup omits it, so either half can exist without the other.
   if (!currentToken || !useAccount.getState().profile) await clearAccount();
 }

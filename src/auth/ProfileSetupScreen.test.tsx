@@ -1,8 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import * as Localization from "expo-localization";
 import { buildProfile } from "../../test/factories";
 import { fakeDevice } from "../../test/fakeDevice";
 import { mockEndpoint, respondWithJson } from "../../test/mockServer";
 import { renderSignedInApp } from "../../test/renderApp";
+
+const getLocales = jest.spyOn(Localization, "getLocales");
+
+beforeEach(() => {
+  getLocales.mockReturnValue([{ languageTag: "en-GB" }]);
+});
 
 async function submitName(name) {
   await renderSignedInApp("/", { displayName: "" });
@@ -24,6 +31,14 @@ it.each(["  ", "a".repeat(41)])("refuses the name %j", async (name) => {
   await submitName(name);
 
   expect(screen.getByText("Use 1 to 40 characters")).toBeOnTheScreen();
+});
+
+it("proposes the device's language as the home language", async () => {
+  getLocales.mockReturnValue([{ languageTag: "nl-NL" }]);
+
+  await renderSignedInApp("/", { displayName: "", homeLanguage: "en" });
+
+  expect(screen.getByLabelText(/: Nederlands$/)).toBeOnTheScreen();
 });
 
 it("offers audio mode first under a screen reader", async () => {

@@ -7,7 +7,13 @@ import type { DeviceServices } from "./services";
 import { createDeviceSocketClass } from "./socketClass";
 
 export const deviceServices: DeviceServices = {
-  tokenStorage: SecureStore,
+  tokenStorage: {
+    getItemAsync: SecureStore.getItemAsync,
+    // By default iOS refuses to read the item while the device is locked.
+    setItemAsync: (key, value) =>
+      SecureStore.setItemAsync(key, value, { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+    deleteItemAsync: SecureStore.deleteItemAsync,
+  },
   files: deviceFileStorage,
   openPcmStream,
   createSocketClass: createDeviceSocketClass,

@@ -4,23 +4,24 @@ import { watchScreenReader } from "../audio/screenReader";
 import { loadFonts } from "../ui/fonts";
 import { AppProviders } from "./AppProviders";
 import { RootNavigator } from "./RootNavigator";
+import { StartupErrorScreen } from "./StartupErrorScreen";
 import { loadStoredState } from "./storedState";
 
 export function RootLayout(): ReactNode {
-  const [isLoaded, setIsLoaded] = useState(false);
+  const [status, setStatus] = useState<"loading" | "loaded" | "failed">("loading");
 
   useEffect(() => {
-    void Promise.allSettled([loadStoredState(), loadFonts(), watchScreenReader()]).then(() => {
-      setIsLoaded(true);
+    void Promise.allSettled([loadStoredState(), loadFonts(), watchScreenReader()]).then(([storedStateResult]) => {
+      setStatus(storedStateResult.status === "fulfilled" ? "loaded" : "failed");
       return hideAsync();
     });
   }, []);
 
-  if (!isLoaded) return null;
+  if (status === "loading") return null;
 
   return (
     <AppProviders>
-      <RootNavigator />
+      {status === "loaded" ? <RootNavigator /> : <StartupErrorScreen onRecovered={() => setStatus("loaded")} />}
     </AppProviders>
   );
 }

@@ -1,8 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildProfile } from "../../test/factories";
-import { fakeDevice } from "../../test/fakeDevice";
+import { fakeDevice, fakeServices } from "../../test/fakeDevice";
+import { pressButton } from "../../test/interactions";
 import { mockEndpoint, respondWithError, respondWithNetworkError } from "../../test/mockServer";
-import { renderApp } from "../../test/renderApp";
+import { renderApp, renderSignedInApp } from "../../test/renderApp";
 import { clearAccount, saveAccount } from "../api/account";
 import { queryClient } from "../api/queryClient";
 import { useLanguagePairs } from "../translation/languagePairs";
@@ -32,6 +33,27 @@ it("discards a token that the keychain kept through a reinstall", async () => {
   await renderApp();
 
   expect(fakeDevice.secrets.size).toBe(0);
+});
+
+describe("when the keychain cannot be read", () => {
+  beforeEach(async () => {
+    fakeServices.tokenStorage.getItemAsync.mockRejectedValueOnce(new Error("User interaction is not allowed"));
+    fakeDevice.files.set("history/1.json", "private");
+    await renderSignedInApp();
+  });
+
+  it("opens the account with its data on Retry", async () => {
+    await pressButton("Retry");
+
+    await screen.findByRole("button", { name: "Conversation" });
+    expect(fakeDevice.files.size).toBe(1);
+  });
+
+  it("lets the user sign out", async () => {
+    await pressButton("Sign out");
+
+    expect(await screen.findByRole("button", { name: "Send me a code" })).toBeOnTheScreen();
+  });
 });
 
 it("deletes the account's data on sign-out", async () => {

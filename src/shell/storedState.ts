@@ -1,5 +1,5 @@
 /** Loads what the device has stored, and deletes the account's part of it on sign-out. */
-import { persistQueryClientRestore, persistQueryClientSubscribe } from "@tanstack/react-query-persist-client";
+import { persistQueryClientRestore } from "@tanstack/react-query-persist-client";
 import { loadAccount, useAccount } from "../api/account";
 import { useUnsentProfileChanges } from "../api/profile";
 import { queryClient, queryPersistence } from "../api/queryClient";
@@ -22,21 +22,21 @@ const ACCOUNT_STORES: Pick<PersistedStore<object>, "loadState" | "resetState">[]
   useOfflineSessions,
 ];
 
+/** Rejects only if the token is unreadable: a request without it would get a 401 and sign the user out. */
 export async function loadStoredState(): Promise<void> {
-  // One unreadable entry must not keep the app from starting.
-  await Promise.allSettled([
+  const [accountResult] = await Promise.allSettled([
     loadAccount(),
     persistQueryClientRestore(queryPersistence),
     usePreferences.loadState(),
     ...ACCOUNT_STORES.map((store) => store.loadState()),
   ]);
   applyInterfaceLanguage();
+  if (accountResult.status === "rejected") throw accountResult.reason;
   // Finishes a sign-out during which the app was killed.
   if (!useAccount.getState().profile) await deleteAccountData();
 }
 
 export function watchStoredState(): void {
-  persistQueryClientSubscribe(queryPersistence);
   usePreferences.subscribe(({ appearance }) => getServices().system.setAppearance(appearance));
   useAccount.subscribe(({ profile }, previousAccount) => {
     applyInterfaceLanguage();
@@ -45,7 +45,9 @@ export function watchStoredState(): void {
 }
 
 function applyInterfaceLanguage(): void {
-  setInterfaceLanguage(useAccount.getState().profile?.homeLanguage ?? getDeviceLanguage());
+  const { profile } = useAccount.getState();
+  // Until profile setup, `homeLanguage` is only the server's default.
+  setInterfaceLanguage(profile?.displayName ? profile.homeLanguage : getDeviceLanguage());
 }
 
 async function deleteAccountData(): Promise<void> {
