@@ -1,11 +1,11 @@
 import type { QueryKey } from "@tanstack/react-query";
-import { PERSISTED_QUERY_OPTIONS, queryClient } from "../../api/queryClient";
+import { EVICTABLE_QUERY_OPTIONS, queryClient } from "../../api/queryClient";
 import type { RoomIdPredicate } from "../types";
 
 type RoomResource = "timeline" | "persistedTimeline" | "members" | "removedMembers";
 
 // This query is only ever written with `setQueryData`, which takes no query options.
-queryClient.setQueryDefaults(["room", "persistedTimeline"], PERSISTED_QUERY_OPTIONS);
+queryClient.setQueryDefaults(["room", "persistedTimeline"], EVICTABLE_QUERY_OPTIONS);
 
 export function getRoomQueryKey(resource: RoomResource, roomId: string): QueryKey {
   return ["room", resource, roomId];

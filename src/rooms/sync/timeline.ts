@@ -13,7 +13,7 @@ export type Timeline = {
 
 /** Further behind than this, starting again from the newest page is faster than catching up. */
 const MAX_CATCH_UP_MESSAGE_COUNT = 500;
-/** About 50 short messages. All rooms share one AsyncStorage value, which holds 2 MB on Android. */
+/** About 50 short messages. All rooms share MAX_PERSISTED_BYTES. */
 export const MAX_PERSISTED_JSON_LENGTH = 25_000;
 
 export function createTimeline({ messages, historyVersion }: MessagePage, language: LangCode): Timeline {
