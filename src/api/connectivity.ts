@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState, NetworkStateType } from "expo-network";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
@@ -15,9 +15,10 @@ export function watchConnectivity(): void {
   });
 }
 
-// `isInternetReachable` is ignored, because a company's server can be on a network without internet access.
-function applyNetworkState({ isConnected }: NetworkState): void {
-  onlineManager.setOnline(isConnected !== false);
+// Android reports `isConnected: false` for any transport that it has no name for, such as USB tethering.
+// `isInternetReachable` is ignored too, because a company's server can be on a network without internet access.
+function applyNetworkState({ type }: NetworkState): void {
+  onlineManager.setOnline(type !== NetworkStateType.NONE);
 }
 
 export function useIsOnline(): boolean {
