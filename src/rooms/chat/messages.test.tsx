@@ -18,6 +18,7 @@ import {
 import { useAccount } from "../../api/account";
 import { queryClient, queryPersistence } from "../../api/queryClient";
 import { getTimeline } from "../sync/timelineCache";
+import { PENDING_NOTICE_DELAY_MS } from "./useMessageAnnouncements";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -44,6 +45,17 @@ it("announces a new message once, translated", async () => {
   await pushEvent({ type: "message", message: server.addMessage() });
 
   expect(fakeDevice.announcements).toEqual(["Kasia: Message 1", "Kasia: Message 2"]);
+});
+
+it("announces once that a message's translation is delayed", async () => {
+  const server = await renderRoom([]);
+  jest.useFakeTimers({ advanceTimers: true });
+  await pushEvent({ type: "message", message: server.addMessage(PENDING_TRANSLATION) });
+
+  await act(() => jest.advanceTimersByTimeAsync(PENDING_NOTICE_DELAY_MS));
+  await act(() => jest.advanceTimersByTimeAsync(PENDING_NOTICE_DELAY_MS));
+
+  expect(fakeDevice.announcements).toEqual(["1 new message\nTranslating…"]);
 });
 
 it("marks a message that arrives in the open room as read", async () => {
