@@ -2,9 +2,9 @@ import { onlineManager } from "@tanstack/react-query";
 import { buildProfile } from "../../test/factories";
 import { FakeRoomServer, refuseSendWith } from "../../test/fakeRoomServer";
 import { mockEndpoint, respondWithJson, respondWithNetworkError } from "../../test/mockServer";
-import { buildMessage, FROM_SANNE, PENDING_TRANSLATION, ROOM_ID } from "../../test/roomFactories";
+import { buildMessage, buildMessages, FROM_SANNE, PENDING_TRANSLATION, ROOM_ID } from "../../test/roomFactories";
 import { saveAccount } from "../api/account";
-import { listRooms, sendMessage } from "./api";
+import { listRooms, markRead, sendMessage } from "./api";
 import { getRecentMessages, getUnreadMessages } from "./spokenMessages";
 import { startRoomSync } from "./sync/connection";
 
@@ -23,6 +23,7 @@ afterEach(() => stopRoomSync());
 function goOffline() {
   onlineManager.setOnline(false);
   mockEndpoint("get", "/*", respondWithNetworkError());
+  mockEndpoint("post", "/*", respondWithNetworkError());
 }
 
 it("lists the cached rooms while offline", async () => {
@@ -70,4 +71,36 @@ it("returns cached unread messages while offline", async () => {
   goOffline();
 
   await expect(getUnreadMessages(ROOM_ID)).resolves.toMatchObject([{ content: { text: "Message 1" } }]);
+});
+
+describe("reading offline", () => {
+  async function markSecondOfThreeOffline() {
+    server.messages = buildMessages(3);
+    await Promise.all([listRooms(), getRecentMessages(ROOM_ID, 1)]);
+    goOffline();
+    await markRead(buildMessage(2));
+  }
+
+  it("lowers the unread count", async () => {
+    await markSecondOfThreeOffline();
+
+    await expect(listRooms()).resolves.toMatchObject([{ unreadCount: 1 }]);
+  });
+
+  it("reaches the server with the next room list", async () => {
+    await markSecondOfThreeOffline();
+    const reachableServer = new FakeRoomServer(server.messages);
+
+    await listRooms();
+
+    expect(reachableServer.lastReadSequence).toBe(2);
+  });
+
+  it("marks nothing when an earlier unread message is not cached", async () => {
+    server.pageSize = 2;
+
+    await markSecondOfThreeOffline();
+
+    await expect(listRooms()).resolves.toMatchObject([{ unreadCount: 3 }]);
+  });
 });

@@ -1,12 +1,20 @@
 /** What the screens and Audio mode do with rooms. See also spokenMessages.ts, invite/joinCodes.ts and invite/pendingInvite.ts. */
 import { onlineManager } from "@tanstack/react-query";
 import { sendRequest } from "../api/client";
-import { ApiError } from "../api/errors";
+import { ApiError, isTransientError } from "../api/errors";
 import { queryClient } from "../api/queryClient";
 import { waitForTimeout } from "../audio/waitForTimeout";
 import { fallBackToCache } from "./sync/fallBackToCache";
+import { sendReadPosition } from "./sync/messageRequests";
 import { enqueueMessage, type OutboxEntry, useOutbox } from "./sync/outbox";
-import { getCachedRoom, getCachedRooms, ROOMS_QUERY_OPTIONS, storeRoom, updateRoom } from "./sync/roomListCache";
+import {
+  getCachedRoom,
+  getCachedRooms,
+  ROOMS_QUERY_OPTIONS,
+  storeReadPosition,
+  storeRoom,
+  updateRoom,
+} from "./sync/roomListCache";
 import type { Message, Room } from "./types";
 
 const DELIVERY_TIMEOUT_MS = 5000;
@@ -28,9 +36,14 @@ export async function joinRoom(joinCode: string): Promise<Room> {
   return room;
 }
 
-/** Marks the message and all earlier ones in its room as read. */
-export async function markRead({ id, roomId }: Pick<Message, "id" | "roomId">): Promise<void> {
-  updateRoom(await sendRequest<Room>({ method: "POST", url: `/rooms/${roomId}/read`, data: { messageId: id } }));
+/** Marks the message and all earlier ones in its room as read. Offline, the next room list refresh tells the server. */
+export async function markRead(message: Message): Promise<void> {
+  try {
+    updateRoom(await sendReadPosition(message));
+  } catch (error) {
+    if (!isTransientError(error)) throw error;
+    storeReadPosition(message);
+  }
 }
 
 /** Queues a message and waits briefly for the server. A "pending" message is sent later; a refusal is an `ApiError`. */

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useIsOnline } from "../../api/connectivity";
 import { markRead } from "../api";
 import { findLastContiguousMessage, type Timeline } from "../sync/timeline";
@@ -13,8 +13,9 @@ export function useMarkRead(room: Room, timeline: Timeline | undefined): void {
   const isVisible = useIsScreenVisible();
   const lastMessage = findLastContiguousMessage(timeline);
   const unreadMessageId = lastMessage && lastMessage.sequence > room.lastReadSequence ? lastMessage.id : null;
+  const markLastMessage = useEffectEvent(() => lastMessage && mutate(lastMessage));
 
   useEffect(() => {
-    if (unreadMessageId && isOnline && isVisible) mutate({ id: unreadMessageId, roomId: room.id });
-  }, [unreadMessageId, isOnline, isVisible, room.id, mutate]);
+    if (unreadMessageId && isVisible) markLastMessage();
+  }, [unreadMessageId, isOnline, isVisible]);
 }

@@ -1,6 +1,6 @@
 import { sendRequest } from "../../api/client";
 import type { operations } from "../../api/schema";
-import type { Message, MessagePage } from "../types";
+import type { Message, MessagePage, Room } from "../types";
 
 type PageParams = operations["listMessages"]["parameters"]["query"];
 
@@ -29,4 +29,8 @@ export async function refetchMessages(messages: Message[], signal?: AbortSignal)
     refetchedMessages.push(...batch);
   }
   return refetchedMessages;
+}
+
+export function sendReadPosition({ id, roomId }: Message): Promise<Room> {
+  return sendRequest({ method: "POST", url: `/rooms/${roomId}/read`, data: { messageId: id } });
 }

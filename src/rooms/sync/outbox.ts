@@ -12,7 +12,7 @@ const MAX_SEND_ATTEMPTS = 3;
 /** The messages that the server has not confirmed, in the order in which they were written. */
 export const useOutbox = createPersistedStore<{ entries: OutboxEntry[] }>("outbox", { entries: [] });
 
-export function createPendingEntry({ clientId, roomId, text }: OutgoingMessage): PendingEntry {
+function createPendingEntry({ clientId, roomId, text }: OutgoingMessage): PendingEntry {
   return { clientId, roomId, text, status: "pending", attemptCount: 0 };
 }
 

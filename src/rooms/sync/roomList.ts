@@ -13,6 +13,17 @@ export function applyMessageToRoom(room: Room, message: Message, reader: Profile
   return { ...room, lastMessage: message, lastSequence: message.sequence, unreadCount };
 }
 
+/** Marks the room as read up to `sequence`, unless `messages` lacks one of those that this would mark. */
+export function applyReadPosition(room: Room, sequence: number, messages: Message[], reader: Profile): Room {
+  const readMessages = messages.filter(
+    (message) => message.sequence > room.lastReadSequence && message.sequence <= sequence,
+  );
+  if (readMessages.length !== sequence - room.lastReadSequence) return room;
+
+  const readCount = readMessages.filter((message) => isFromOtherMember(message, reader.id)).length;
+  return { ...room, lastReadSequence: sequence, unreadCount: Math.max(room.unreadCount - readCount, 0) };
+}
+
 export function getLastActivityTime(room: Room): number {
   return Date.parse(room.lastMessage?.sentAt ?? room.createdAt);
 }

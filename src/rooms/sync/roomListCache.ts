@@ -4,8 +4,9 @@ import { sendRequest } from "../../api/client";
 import { PERSISTED_QUERY_OPTIONS, queryClient } from "../../api/queryClient";
 import type { Message, Room } from "../types";
 import { deleteFormerRoomData } from "./formerRooms";
-import { applyMessageToRoom, sortRooms } from "./roomList";
-import { reconcileTimeline } from "./timelineCache";
+import { sendReadPosition } from "./messageRequests";
+import { applyMessageToRoom, applyReadPosition, sortRooms } from "./roomList";
+import { getTimeline, reconcileTimeline } from "./timelineCache";
 
 export const ROOMS_QUERY_OPTIONS = queryOptions({
   ...PERSISTED_QUERY_OPTIONS,
@@ -14,7 +15,7 @@ export const ROOMS_QUERY_OPTIONS = queryOptions({
     const rooms = await sendRequest<Room[]>({ url: "/rooms", signal });
     deleteFormerRoomData((roomId) => rooms.every((room) => room.id !== roomId));
     rooms.forEach(reconcileTimeline);
-    return rooms;
+    return Promise.all(rooms.map(syncReadPosition));
   },
 });
 
@@ -61,4 +62,18 @@ export function addMessageToRoomList(message: Message): void {
   const room = getCachedRoom(message.roomId);
   if (room && message.sequence <= room.lastSequence + 1) storeRoom(applyMessageToRoom(room, message, getProfile()));
   else refetchRooms();
+}
+
+export function storeReadPosition({ roomId, sequence }: Message): void {
+  const room = getCachedRoom(roomId);
+  if (room) storeRoom(applyReadPosition(room, sequence, getTimeline(roomId)?.messages ?? [], getProfile()));
+}
+
+/** Sends the cached read position if it is ahead of `serverRoom`. If that fails, the messages are unread again. */
+async function syncReadPosition(serverRoom: Room): Promise<Room> {
+  const lastReadSequence = getCachedRoom(serverRoom.id)?.lastReadSequence ?? 0;
+  if (lastReadSequence <= serverRoom.lastReadSequence) return serverRoom;
+
+  const message = getTimeline(serverRoom.id)?.messages.find(({ sequence }) => sequence === lastReadSequence);
+  return message ? sendReadPosition(message).catch(() => serverRoom) : serverRoom;
 }
