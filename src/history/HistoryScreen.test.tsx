@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 import { fakeDevice, fakeServices } from "../../test/fakeDevice";
 import { pressButton } from "../../test/interactions";
 import { mockEndpoint, respondWithJson, respondWithNetworkError, respondWithNoContent } from "../../test/mockServer";
 import { renderSignedInApp } from "../../test/renderApp";
 import { buildSession, mockSavedSessions } from "../../test/sessionFactories";
+import { refreshSessions } from "./sessionQueries";
 
 async function renderWithSavedSession(path) {
   mockSavedSessions([buildSession()]);
@@ -25,6 +26,17 @@ it("opens a session offline that was never opened before", async () => {
   await pressButton(/^Asking the way/);
 
   expect(await screen.findByText("¿Dónde está la estación?")).toBeOnTheScreen();
+});
+
+it("stores a session that is saved during the first sync", async () => {
+  const requests = mockEndpoint("get", "/sessions", () => new Promise(() => {}));
+  await renderSignedInApp();
+  await waitFor(() => expect(requests).toHaveLength(1));
+  mockSavedSessions([buildSession()]);
+
+  await act(refreshSessions);
+
+  await waitFor(() => expect(fakeDevice.files.size).toBe(1));
 });
 
 it("offers Retry when nothing is stored and the server is unreachable", async () => {

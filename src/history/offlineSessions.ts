@@ -19,7 +19,7 @@ export function getImagePath(scan: PhotoScan): string {
   return `${getDirectoryPath(scan.sessionId)}/${scan.id}-${scan.rotationDegrees}.jpg`;
 }
 
-export function findOfflineSession(sessionId: string): Session | undefined {
+function findOfflineSession(sessionId: string): Session | undefined {
   return useOfflineSessions.getState().sessions.find(({ id }) => id === sessionId);
 }
 

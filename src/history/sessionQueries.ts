@@ -29,6 +29,9 @@ export function useOfflineSessionSync(): void {
   useQuery({
     queryKey: SYNC_QUERY_KEY,
     queryFn: ({ signal }) => syncOfflineSessions(signal).then(() => null),
+    // Invalidating a query restarts its running fetch only if the query has data.
+    initialData: null,
+    initialDataUpdatedAt: 0,
     staleTime: SYNC_STALE_TIME_MS,
     notifyOnChangeProps: [],
   });
