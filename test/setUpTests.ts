@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager, onlineManager } from "@tanstack/react-query";
 import { act, cleanup, configure } from "@testing-library/react-native";
+import "react-native-worklets";
 import { clearAccount } from "../src/api/account";
 import { queryClient } from "../src/api/queryClient";
 import { stopSpeech } from "../src/audio/audioArbiter";
@@ -29,6 +30,10 @@ queryClient.setDefaultOptions({
 
 // A background query can settle at any point of a test.
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// FlashList sets state in an animation frame. The worklets mock, imported above, installs the function replaced here.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) => requestFrame((time) => act(() => callback(time)));
 
 beforeAll(() => mockServer.listen({ onUnhandledRequest: "error" }));
 

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IdiomNote } from "../translation/IdiomNote";
+import type { ReadAloud } from "../translation/useReadAloud";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
@@ -14,7 +15,6 @@ import { Text } from "../ui/Text";
 import { copyText } from "../ui/textSharing";
 import { spacing } from "../ui/theme";
 import type { PhotoScan } from "./scans";
-import type { ReadAloud } from "../translation/useReadAloud";
 
 type Props = { scan: PhotoScan; blockIndex: number; readAloud: ReadAloud; onClose: () => void };
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fakeDevice, fakeServices } from "../../test/fakeDevice";
+import { pressButton } from "../../test/interactions";
 import { mockEndpoint, respondWithError, respondWithJson, respondWithNetworkError } from "../../test/mockServer";
 import { buildBlock, buildScan } from "../../test/photoFactories";
 import { renderSignedInApp } from "../../test/renderApp";
@@ -8,11 +9,6 @@ import { useScreenReader } from "../audio/screenReader";
 const MENU_TEXTS = ["Today’s menu", "Onion soup €9", "Apple tart €8"];
 const PARTIAL_BLOCKS = buildScan().blocks.map((block, index) => (index === 0 ? block : { ...block, translated: null }));
 const LETTER = Array.from({ length: 200 }, (_, index) => `This is sentence ${index} of a letter.`).join(" ");
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name, disabled: false });
-  await act(async () => void fireEvent.press(button));
-}
 
 async function takePhoto(respond) {
   const uploads = mockEndpoint("post", "/scans", respond);

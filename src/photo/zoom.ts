@@ -1,7 +1,7 @@
 import type { Point, Size } from "./geometry";
 
 /** `x` and `y` are the offset of the content's centre from the viewport's centre. */
-export type Zoom = Point & { scale: number };
+type Zoom = Point & { scale: number };
 export type ZoomLayout = { viewport: Size; content: Size };
 
 export const INITIAL_ZOOM: Zoom = { x: 0, y: 0, scale: 1 };
