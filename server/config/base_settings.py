@@ -22,6 +22,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
+    "config.cache_control.NoStoreMiddleware",
 ]
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False

@@ -49,7 +49,7 @@ class ScanImageView(APIView):
     def get(self, request: Request, pk: UUID) -> HttpResponse:
         """Return the upright image, to which the boxes refer."""
         content = read_upright_jpeg(get_scan(request, pk))
-        return HttpResponse(content, content_type="image/jpeg", headers={"Cache-Control": "no-store"})
+        return HttpResponse(content, content_type="image/jpeg")
 
 
 class ScanLanguageView(APIView):
