@@ -62,7 +62,7 @@ class TranslationEngine(Protocol):
     ) -> Translation:
         """Translate by meaning. `context` holds the source text of earlier turns, oldest first.
 
-        A Celery task passes `timeout_seconds=BACKGROUND_TIMEOUT_SECONDS`.
+        `timeout_seconds` covers all segments of `text`, so a Celery task passes BACKGROUND_TIMEOUT_SECONDS for each.
         """
 
     def translate_blocks(

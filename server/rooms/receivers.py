@@ -27,8 +27,7 @@ def update_membership_languages(user: User, **kwargs: object) -> None:
         push_room_changed(room)
 
 
-# Runs again on erasure, for a room that a request in progress created or joined during the deletion.
-@receiver([account_deletion_requested, account_erasing])
+@receiver(account_deletion_requested)
 def leave_all_rooms(user: User, **kwargs: object) -> None:
     for room in lock_rooms(Room.objects.filter(memberships__user=user)):
         if room.owner_id == user.id:

@@ -1,7 +1,6 @@
 from rest_framework import serializers
 
-from config.fields import NormalizedTextField
-from engine.languages import LangCode
+from config.fields import LanguageField, SingleLineTextField
 from rooms.join_codes import normalize_join_code
 from rooms.models import MAX_ROOM_NAME_LENGTH, MemberRole, TranslationStatus
 
@@ -19,7 +18,7 @@ class MessageSerializer(serializers.Serializer[object]):
     senderName = serializers.CharField(source="sender_name", allow_null=True)
     clientId = serializers.CharField(source="client_id", allow_null=True, help_text="Unique per room and sender.")
     text = serializers.CharField()
-    sourceLang = serializers.ChoiceField(LangCode.choices, source="source_lang")
+    sourceLang = LanguageField(source="source_lang")
     translations = serializers.DictField(
         child=serializers.CharField(), help_text="Text by LangCode. Holds the caller's language once it is translated."
     )
@@ -64,7 +63,7 @@ class MemberSerializer(serializers.Serializer[object]):
     userId = serializers.UUIDField(source="user_id")
     displayName = serializers.CharField(source="user.display_name")
     role = serializers.ChoiceField(MemberRole.choices)
-    language = serializers.ChoiceField(LangCode.choices)
+    language = LanguageField()
     joinedAt = serializers.DateTimeField(source="joined_at")
 
 
@@ -83,7 +82,7 @@ class MessagePageQuerySerializer(serializers.Serializer[object]):
 
 
 class CreateRoomSerializer(serializers.Serializer[object]):
-    name = NormalizedTextField(max_length=MAX_ROOM_NAME_LENGTH)
+    name = SingleLineTextField(max_length=MAX_ROOM_NAME_LENGTH)
 
 
 class JoinCodeField(serializers.CharField):

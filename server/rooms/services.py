@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db import IntegrityError, transaction
 
 from accounts.models import User
+from accounts.services import lock_user
 from config.errors import NotFoundError, PermissionDeniedError, ServiceUnavailableError
 from rooms.errors import NotAMemberError, OwnerCannotLeaveError, RemovedFromRoomError, RoomFullError, RoomNotFoundError
 from rooms.join_codes import generate_join_code
@@ -57,6 +58,7 @@ def save_with_new_join_code(room: Room) -> None:
 
 
 def add_member(room: Room, user: User) -> None:
+    """`user` must be locked, so that a concurrent language change or account deletion sees the new membership."""
     room.memberships.create(user=user, language=user.home_language, last_read_sequence=room.last_sequence)
     push_room_changed(room)
 
@@ -71,6 +73,7 @@ def end_membership(room: Room, user_id: UUID) -> None:
 
 @transaction.atomic
 def create_room(*, name: str, owner: User) -> Room:
+    owner = lock_user(owner.id)
     room = Room(name=name, owner=owner)
     save_with_new_join_code(room)
     add_member(room, owner)
@@ -79,6 +82,7 @@ def create_room(*, name: str, owner: User) -> Room:
 
 @transaction.atomic
 def join_room(*, join_code: str, user: User) -> Room:
+    user = lock_user(user.id)
     room = Room.objects.select_for_update(no_key=True).filter(join_code=join_code).first()
     if room is None:
         raise RoomNotFoundError("no room has this joinCode")

@@ -10,6 +10,7 @@ from django.db.models import QuerySet
 from django.db.models.functions import Now
 
 from config.database import release_database_connection
+from engine.batching import split_into_segments
 from engine.errors import EngineUnavailableError, InvalidModelOutputError
 from engine.interface import BACKGROUND_TIMEOUT_SECONDS
 from engine.languages import LangCode
@@ -20,7 +21,7 @@ from rooms.push import push_message
 
 logger = logging.getLogger(__name__)
 
-# Longer than an engine call, so a claim expires only when its worker has died.
+# Per segment of a message. It exceeds the engine's timeout, so a claim expires only when its worker has died.
 CLAIM_DURATION = timedelta(seconds=BACKGROUND_TIMEOUT_SECONDS + 10)
 REQUEUE_DELAY = timedelta(seconds=5)
 REQUEUE_BATCH_SIZE = 200
@@ -39,13 +40,19 @@ def select_pending_translations() -> QuerySet[MessageTranslation]:
 
 @shared_task
 def translate_message(message_id: UUID, language: str) -> None:
+    stored_message = Message.objects.select_related("sender").filter(id=message_id).first()
+    if stored_message is None:
+        return
+    # A long message takes several model calls. Under a fixed timeout, it could be repeated forever.
+    segment_count = len(split_into_segments(stored_message.text))
     pending_translation = select_pending_translations().filter(message_id=message_id, language=language)
-    is_claimed = pending_translation.filter(claimable_at__lte=Now()).update(claimable_at=Now() + CLAIM_DURATION)
+    claim_expiry = Now() + segment_count * CLAIM_DURATION
+    is_claimed = pending_translation.filter(claimable_at__lte=Now()).update(claimable_at=claim_expiry)
     if not is_claimed:
         return
-    original = localize_original(Message.objects.select_related("sender").get(id=message_id))
+    original = replace(localize_original(stored_message), language=language)
     try:
-        message = translate_with_context(replace(original, language=language))
+        message = translate_with_context(original, timeout_seconds=segment_count * BACKGROUND_TIMEOUT_SECONDS)
     except EngineUnavailableError as error:
         logger.warning("translation of message_id=%s into %s stays pending: %s", message_id, language, error)
         pending_translation.update(claimable_at=Now())
@@ -60,7 +67,7 @@ def translate_message(message_id: UUID, language: str) -> None:
         push_message(message, readers.values_list("user_id", flat=True))
 
 
-def translate_with_context(message: LocalizedMessage) -> LocalizedMessage:
+def translate_with_context(message: LocalizedMessage, timeout_seconds: float) -> LocalizedMessage:
     context_range = (message.sequence - CONTEXT_MESSAGE_COUNT, message.sequence - 1)
     earlier_messages = Message.objects.filter(room_id=message.room_id, sequence__range=context_range)
     context = list(earlier_messages.order_by("sequence").values_list("text", flat=True))
@@ -71,7 +78,7 @@ def translate_with_context(message: LocalizedMessage) -> LocalizedMessage:
             source_lang=LangCode(message.source_lang),
             target_lang=LangCode(message.language),
             context=context,
-            timeout_seconds=BACKGROUND_TIMEOUT_SECONDS,
+            timeout_seconds=timeout_seconds,
         )
     except InvalidModelOutputError as error:
         logger.warning("translation of message_id=%s into %s failed: %s", message.id, message.language, error)

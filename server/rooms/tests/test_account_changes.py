@@ -4,10 +4,12 @@ import pytest
 from channels.db import database_sync_to_async
 
 from accounts.tasks import erase_account
+from config.errors import NotAuthenticatedError
 from config.tests.concurrency import run_concurrently
 from engine.interface import Translation
 from rooms.consumers import CLOSE_CODE_NOT_AUTHENTICATED
 from rooms.models import Message, MessageTranslation
+from rooms.services import create_room, join_room
 from rooms.tasks import erase_deleted_rooms
 from rooms.tests.factories import MessageFactory
 
@@ -35,6 +37,21 @@ async def test_open_socket_follows_new_home_language(open_socket, member_client,
     await database_sync_to_async(send_text)("Goedemorgen")
 
     assert (await socket.receive_pushes())[-1]["message"]["translations"] == {"de": "[de] Goedemorgen"}
+
+
+def test_join_that_overlaps_a_language_change_uses_the_new_language(api_client, room, user):
+    api_client.patch("/profile", {"homeLanguage": "de"})
+
+    join_room(join_code=room.join_code, user=user)
+
+    assert user.memberships.get().language == "de"
+
+
+def test_room_creation_that_overlaps_account_deletion_is_refused(api_client, user, delayed_erasure):
+    api_client.delete("/profile")
+
+    with pytest.raises(NotAuthenticatedError):
+        create_room(name="Family", owner=user)
 
 
 async def test_account_deletion_closes_socket_at_once(open_socket, member_client, member, delayed_erasure):

@@ -4,6 +4,7 @@ import pytest
 
 from accounts.tests.factories import UserFactory
 from config.tests.concurrency import run_concurrently
+from config.tests.responses import get_error
 from rooms.join_codes import generate_join_code
 from rooms.models import MAX_ROOM_MEMBERS
 from rooms.tests.factories import MessageFactory, RoomFactory
@@ -41,7 +42,7 @@ def test_join_room_accepts_code_as_typed(api_client, typed_code):
 def test_join_room_rejects_unknown_code(api_client, room, typed_code):
     response = post_join_code(api_client, typed_code)
 
-    assert (response.status_code, response.json()["code"]) == (404, "room_not_found")
+    assert get_error(response) == (404, "room_not_found")
 
 
 def test_join_room_is_idempotent_in_full_room(api_client, user):
@@ -57,7 +58,7 @@ def test_join_room_rejects_full_room(api_client):
 
     response = post_join_code(api_client, room.join_code)
 
-    assert (response.status_code, response.json()["code"]) == (409, "room_full")
+    assert get_error(response) == (409, "room_full")
 
 
 @pytest.mark.django_db(transaction=True)
@@ -77,7 +78,7 @@ def test_failed_join_attempts_are_rate_limited(api_client, room, settings):
 
     response = post_join_code(api_client, room.join_code)
 
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert get_error(response) == (429, "rate_limited")
 
 
 def test_messages_before_joining_are_not_unread(api_client, room):
@@ -100,7 +101,7 @@ def test_removed_member_cannot_rejoin(owner_client, member_client, room, member)
 
     response = post_join_code(member_client, room.join_code)
 
-    assert (response.status_code, response.json()["code"]) == (403, "removed_from_room")
+    assert get_error(response) == (403, "removed_from_room")
 
 
 def test_removed_member_rejoins_once_allowed(owner_client, member_client, room, member):

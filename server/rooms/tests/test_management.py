@@ -2,6 +2,7 @@ from unittest.mock import Mock
 
 import pytest
 
+from config.tests.responses import get_error
 from rooms.models import MAX_ROOM_NAME_LENGTH, Message, MessageTranslation, Room
 from rooms.tasks import erase_deleted_rooms
 from rooms.tests.factories import MembershipFactory, MessageFactory
@@ -28,7 +29,7 @@ def test_creator_becomes_owner_and_only_member(api_client, user):
 def test_create_room_rejects_invalid_name(api_client, name):
     response = api_client.post("/rooms", {"name": name})
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_request")
+    assert get_error(response) == (400, "invalid_request")
 
 
 @pytest.mark.parametrize(("method", "path"), OWNER_REQUESTS)
@@ -37,7 +38,7 @@ def test_member_cannot_act_as_owner(member_client, room, member, method, path):
 
     response = send_request(path.format(room_id=room.id, user_id=member.id), {"userId": member.id})
 
-    assert (response.status_code, response.json()["code"]) == (403, "permission_denied")
+    assert get_error(response) == (403, "permission_denied")
 
 
 def test_member_lists_owner_first_then_by_name(member_client, room, member):
@@ -62,13 +63,13 @@ def test_member_leaves_room(member_client, room):
 def test_owner_cannot_leave_room(owner_client, room):
     response = owner_client.post(f"/rooms/{room.id}/leave")
 
-    assert (response.status_code, response.json()["code"]) == (409, "owner_cannot_leave")
+    assert get_error(response) == (409, "owner_cannot_leave")
 
 
 def test_owner_cannot_remove_self(owner_client, room, owner):
     response = owner_client.delete(f"/rooms/{room.id}/members/{owner.id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "owner_cannot_leave")
+    assert get_error(response) == (409, "owner_cannot_leave")
 
 
 def test_removed_member_loses_access(owner_client, member_client, room, member):
@@ -89,7 +90,7 @@ def test_owner_lists_removed_members(owner_client, room, member):
 def test_owner_cannot_remove_non_member(owner_client, room, user):
     response = owner_client.delete(f"/rooms/{room.id}/members/{user.id}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 def test_transfer_makes_member_owner(owner_client, room, member):
@@ -107,7 +108,7 @@ def test_former_owner_can_leave_after_transfer(owner_client, room, member):
 def test_transfer_rejects_non_member(owner_client, room, user):
     response = owner_client.put(f"/rooms/{room.id}/owner", {"userId": user.id})
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 def test_deleted_room_disappears_for_members(owner_client, member_client, room):

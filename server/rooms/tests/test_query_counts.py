@@ -1,17 +1,9 @@
 from itertools import cycle, islice
 
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
-
+from config.tests.queries import count_queries
 from engine.languages import LangCode
 from rooms.models import MAX_ROOM_MEMBERS
 from rooms.tests.factories import MembershipFactory, MessageFactory, create_member
-
-
-def count_queries(function, argument):
-    with CaptureQueriesContext(connection) as queries:
-        function(argument)
-    return len(queries)
 
 
 def fill_room(room):

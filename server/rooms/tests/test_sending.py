@@ -46,9 +46,14 @@ def test_senders_can_share_client_id(room, owner, member):
         ("nl", "Dzisiaj wieczorem przyjadę trochę później.", "pl"),
         ("nl", "駅はどこですか？", "ja"),
         ("nl", "สถานีอยู่ที่ไหน", "th"),
+        ("ja", "了解、明日10時集合", "ja"),
+        ("ja", "请问车站在哪里？", "zh"),
+        ("ko", "오늘 team meeting 있어요", "ko"),
+        ("zh", "我明天去 meeting with the team", "zh"),
+        ("ko", "I will be late for the meeting", "en"),
     ],
 )
-def test_source_language(send_text, room, home_language, text, expected_language):
+def test_only_a_full_foreign_sentence_overrides_home_language(send_text, room, home_language, text, expected_language):
     message = send_text(text, create_member(room, home_language))
 
     assert message.source_lang == expected_language

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from unittest.mock import DEFAULT, Mock
 
 import pytest
@@ -8,11 +9,12 @@ from config import celery_app
 from config.tests.concurrency import run_concurrently
 from dev.fake_engine import FAKE_IDIOM_NOTE
 from engine.errors import EngineUnavailableError, InvalidModelOutputError
-from engine.interface import Translation
+from engine.interface import BACKGROUND_TIMEOUT_SECONDS, Translation
 from rooms.models import MessageTranslation
 from rooms.reading import PAGE_SIZE
 from rooms.tasks import CLAIM_DURATION, REQUEUE_DELAY, requeue_stale_translations, translate_message
 from rooms.tests.factories import MessageFactory, create_member
+from translation.models import MAX_TEXT_LENGTH
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -146,6 +148,21 @@ def test_crashed_task_is_repeated_only_after_its_claim_expires(
     requeue_after(elapsed_time)
 
     assert get_member_message()["translationStatus"] == expected_status
+
+
+def test_longest_message_gets_a_longer_timeout(send_text, member, engine):
+    send_text("ก" * MAX_TEXT_LENGTH, member)
+
+    assert engine.translate_text.call_args.kwargs["timeout_seconds"] == 8 * BACKGROUND_TIMEOUT_SECONDS
+
+
+def test_claim_on_longest_message_outlasts_its_timeout(send_text, get_member_message, engine):
+    engine.translate_text.side_effect = [RuntimeError, DEFAULT]
+    send_text("a" * MAX_TEXT_LENGTH)
+
+    requeue_after(timedelta(seconds=engine.translate_text.call_args.kwargs["timeout_seconds"]))
+
+    assert get_member_message()["translationStatus"] == "pending"
 
 
 def test_invalid_output_fails_only_its_language(send_text, room, member, engine):
