@@ -40,7 +40,10 @@ export function isTextShown(text: string): boolean {
 function isWaitingForUser(): boolean {
   const isRecording = fakeMicrophone.isOpen || fakeDevice.emitPcmBuffer !== null;
   const isSpeaking = fakeDevice.spokenTexts.at(-1) === unfinishedText;
-  return isRecording || isSpeaking || isTextShown(i18n.t("audioMode.states.idle.title")) || !getProfile().audioMode;
+  const isWaitingForTap = [i18n.t("audioMode.states.idle.title"), i18n.t("audioMode.states.waiting.hint")].some(
+    isTextShown,
+  );
+  return isRecording || isSpeaking || isWaitingForTap || !getProfile().audioMode;
 }
 
 export async function collectSpeech(action: () => unknown): Promise<string[]> {
@@ -64,7 +67,7 @@ export function tapScreen(): Promise<string[]> {
 }
 
 /** Says each of `utterances` in turn, after a tap where the microphone is closed. Resolves to the answer to the last. */
-export async function sayAloud(...utterances: string[]): Promise<string[]> {
+export async function sayUtterances(...utterances: string[]): Promise<string[]> {
   let answer: string[] = [];
   for (const text of utterances) {
     if (!fakeMicrophone.isOpen) await tapScreen();

@@ -20,18 +20,19 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 /** Activates a button as a screen reader does. */
-function activateButton(name: string): void {
-  fireEvent(screen.getByRole("button", { name }), "accessibilityAction", { nativeEvent: { actionName: "activate" } });
+async function activateButton(name: string): Promise<void> {
+  const button = screen.getByRole("button", { name });
+  await act(async () => void fireEvent(button, "accessibilityAction", { nativeEvent: { actionName: "activate" } }));
 }
 
 export async function startRecording(talkButtonName: string): Promise<void> {
-  activateButton(talkButtonName);
+  await activateButton(talkButtonName);
   await waitFor(() => expect(fakeMicrophone.isOpen).toBe(true));
 }
 
 export async function recordSpeech(talkButtonName: string): Promise<void> {
   await startRecording(talkButtonName);
-  activateButton(talkButtonName);
+  await activateButton(talkButtonName);
 }
 
 /** Chooses `value` in the `Select` named `label`. */

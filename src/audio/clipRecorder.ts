@@ -1,4 +1,4 @@
-import { type AudioRecorder, type RecordingOptions, RecordingPresets, useAudioRecorder } from "expo-audio";
+import { type AudioRecorder, type RecordingOptions, RecordingPresets } from "expo-audio";
 import type { UploadFile } from "../services/fileStorage";
 import { getServices } from "../services/services";
 import { runWithMicrophone } from "./audioArbiter";
@@ -11,16 +11,12 @@ export const MAX_CLIP_DURATION_MS = 60_000;
 const METER_INTERVAL_MS = 100;
 const SILENCE_DECIBELS = -160;
 
-const RECORDING_OPTIONS: RecordingOptions = {
+export const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
   numberOfChannels: 1,
   bitRate: 64_000,
   isMeteringEnabled: true,
 };
-
-export function useClipRecorder(): AudioRecorder {
-  return useAudioRecorder(RECORDING_OPTIONS);
-}
 
 /** Records mono AAC until `stopSignal` aborts or `MAX_CLIP_DURATION_MS` passes. The caller must `deleteClip` it. */
 export function recordClip(

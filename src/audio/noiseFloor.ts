@@ -1,5 +1,5 @@
 /** Below the resolution of 16-bit audio. Digital silence measures -Infinity. */
-const MIN_NOISE_FLOOR_DECIBELS = -110;
+export const DIGITAL_SILENCE_DECIBELS = -110;
 
 /**
  * Returns a function that takes the next level in dBFS and returns the background level: the lowest of the last
@@ -11,6 +11,6 @@ export function createNoiseFloorTracker(readingCount: number): (decibels: number
   return function trackNoiseFloor(decibels) {
     readings.push(decibels);
     if (readings.length > readingCount) readings.shift();
-    return Math.max(MIN_NOISE_FLOOR_DECIBELS, Math.min(...readings));
+    return Math.max(DIGITAL_SILENCE_DECIBELS, Math.min(...readings));
   };
 }

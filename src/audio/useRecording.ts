@@ -3,9 +3,11 @@ import { useCallback, useRef, useState } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { i18n } from "../i18n/i18n";
 import { showToast } from "../ui/toast";
-import { type Clip, deleteClip, type MeterReading, recordClip, useClipRecorder } from "./clipRecorder";
+import { type Clip, deleteClip, type MeterReading, recordClip } from "./clipRecorder";
+import { useClipRecorder } from "./ClipRecorderProvider";
 import { convertDecibelsToLevel } from "./inputLevel";
 import { requestMicrophonePermission } from "./microphonePermission";
+import { useKeepAwakeWhile } from "./useKeepAwakeWhile";
 import { useOnScreenExit } from "./useOnScreenExit";
 
 export type Recording = {
@@ -27,6 +29,9 @@ export function useRecording(): Recording {
   const activeRecordingRef = useRef<ActiveRecording | null>(null);
   const [elapsedSeconds, setElapsedSeconds] = useState<number | null>(null);
   const level = useSharedValue(0);
+  const isRecording = elapsedSeconds !== null;
+  // The screen can lock after 30 s without a touch, which would cancel a recording that a tap started.
+  useKeepAwakeWhile(isRecording);
 
   function handleMeterReading({ decibels, durationMs }: MeterReading): void {
     level.set(convertDecibelsToLevel(decibels));
@@ -73,7 +78,7 @@ export function useRecording(): Recording {
   useOnScreenExit(cancelRecording);
 
   return {
-    isRecording: elapsedSeconds !== null,
+    isRecording,
     elapsedSeconds: elapsedSeconds ?? 0,
     level,
     startRecording,

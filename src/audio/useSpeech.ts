@@ -6,6 +6,7 @@ import { i18n } from "../i18n/i18n";
 import { showToast } from "../ui/toast";
 import { type SpeechContent, speakText } from "./audioArbiter";
 import type { SpeechOutcome } from "./synthesizeSpeech";
+import { useKeepAwakeWhile } from "./useKeepAwakeWhile";
 
 export type Speech = {
   /** The content being spoken, or null. */
@@ -22,6 +23,8 @@ export function isSpeechFailure(outcome: SpeechOutcome): outcome is "no_voice" |
 export function useSpeech(): Speech {
   const [currentContent, setCurrentContent] = useState<SpeechContent | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
+  // iOS stops speech when the screen locks.
+  useKeepAwakeWhile(currentContent !== null);
 
   const startSpeaking = useCallback(async (content: SpeechContent) => {
     const controller = new AbortController();

@@ -28,6 +28,12 @@ it("finds Android's Indonesian voice under its withdrawn code", async () => {
   expect(await listVoices("id")).toHaveLength(1);
 });
 
+it("omits Android's network voices", async () => {
+  fakeDevice.voices = [buildVoice("nl-NL", "nl-nl-x-tfb-network"), buildVoice("nl-NL", "nl-nl-x-tfb-local")];
+
+  expect(await listVoices("nl")).toMatchObject([{ identifier: "nl-nl-x-tfb-local" }]);
+});
+
 it("asks again when the first voice list is empty", async () => {
   fakeServices.speech.getAvailableVoicesAsync.mockResolvedValueOnce([]);
 

@@ -21,7 +21,9 @@ export async function listVoices(language: LangCode): Promise<Voice[]> {
     await waitForTimeout(VOICE_LIST_RETRY_DELAY_MS);
     voices = await speech.getAvailableVoicesAsync();
   }
-  return voices.filter((voice) => getLanguageSubtag(voice.language) === language);
+  // Android's "network" voices fail offline and send the text to the engine's vendor.
+  const localVoices = voices.filter((voice) => !voice.identifier.endsWith("-network"));
+  return localVoices.filter((voice) => getLanguageSubtag(voice.language) === language);
 }
 
 /** Resolves to null when the device has no voice for `language`, where expo-speech would use another language's. */
@@ -36,9 +38,7 @@ export async function resolveVoiceOptions(language: LangCode, voiceId?: string):
 }
 
 function selectDefaultVoice(voices: Voice[]): Voice | undefined {
-  // Android's "network" voices fail offline and send the text to the engine's vendor.
-  const localVoices = voices.filter((voice) => !voice.identifier.endsWith("-network"));
   const localeTags = [...getLocales().map((locale) => locale.languageTag), ...DEFAULT_LOCALE_TAGS];
-  const regionalVoices = localeTags.flatMap((tag) => localVoices.filter((voice) => voice.language === tag));
-  return regionalVoices[0] ?? localVoices[0];
+  const regionalVoices = localeTags.flatMap((tag) => voices.filter((voice) => voice.language === tag));
+  return regionalVoices[0] ?? voices[0];
 }

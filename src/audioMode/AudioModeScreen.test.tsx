@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { impactAsync, notificationAsync } from "expo-haptics";
-import { AppState } from "react-native";
+import { Platform } from "react-native";
+import { changeAppState } from "../../test/appState";
 import {
   collectSpeech,
   getAudioModeButton,
   prolongSpeech,
-  sayAloud,
+  sayUtterances,
   startAudioMode,
   tapScreen,
   waitForSpeech,
@@ -13,11 +14,6 @@ import {
 import { fakeDevice, fakeServices } from "../../test/fakeDevice";
 import { fakeMicrophone, fakeRecorder } from "../../test/fakeExpoAudio";
 import { mockEndpoint, respondWithJson } from "../../test/mockServer";
-
-function changeAppState(appState) {
-  AppState.currentState = appState;
-  AppState.addEventListener.mock.calls.forEach(([eventName, listener]) => eventName === "change" && listener(appState));
-}
 
 it("greets, then listens", async () => {
   const greeting = await startAudioMode();
@@ -50,7 +46,7 @@ it("ignores a tap that arrives just after the end of speech", async () => {
 it("listens on a tap that comes while it is still asking for one", async () => {
   prolongSpeech("Tap when you are ready.");
   await startAudioMode();
-  await sayAloud("And now the weather", "Rain in the north");
+  await sayUtterances("And now the weather", "Rain in the north");
 
   await tapScreen();
 
@@ -89,7 +85,7 @@ it("cancels work on a tap", async () => {
 it("deletes a clip once it is transcribed", async () => {
   await startAudioMode();
 
-  await sayAloud("stop");
+  await sayUtterances("stop");
 
   expect(fakeDevice.deletedUris).toEqual(["file:///clip-1.m4a"]);
 });
@@ -101,14 +97,14 @@ it("gives each state its own haptic while the microphone is closed", async () =>
   notificationAsync.mockImplementation(recordHaptic);
   await startAudioMode();
 
-  await sayAloud("stop");
+  await sayUtterances("stop");
 
   expect(haptics).toEqual(["light", "heavy", "medium", "light", "success"]);
 });
 
 it("resumes a question after the app was in the background", async () => {
   await startAudioMode();
-  await sayAloud("translate");
+  await sayUtterances("translate");
   await act(async () => changeAppState("background"));
   const wasMicrophoneOpen = fakeMicrophone.isOpen;
 
@@ -116,6 +112,15 @@ it("resumes a question after the app was in the background", async () => {
 
   expect(wasMicrophoneOpen).toBe(false);
   expect(await tapScreen()).toEqual(["Into which language?"]);
+});
+
+it("repeats a question that the background interrupted, before it opens the microphone", async () => {
+  await startAudioMode();
+  prolongSpeech("Into which language?");
+  await sayUtterances("translate");
+  await act(async () => changeAppState("background"));
+
+  expect(await collectSpeech(() => changeAppState("active"))).toEqual(["Into which language?"]);
 });
 
 describe("with a screen reader", () => {
@@ -129,22 +134,24 @@ describe("with a screen reader", () => {
     expect(fakeServices.screenReader.focusView).toHaveBeenCalledTimes(1);
   });
 
-  it("takes the magic tap as a tap", async () => {
-    await sayAloud("stop");
+  const tapEventNames = Platform.select({ ios: ["accessibilityTap", "performMagicTap"], android: ["press"] });
 
-    await collectSpeech(() => fireEvent(getAudioModeButton(), "magicTap"));
+  it.each(tapEventNames)("takes %s as a tap", async (eventName) => {
+    await sayUtterances("stop");
+
+    await collectSpeech(() => fireEvent(getAudioModeButton(), eventName));
 
     expect(fakeMicrophone.isOpen).toBe(true);
   });
 
   it("stops a command on the escape gesture", async () => {
-    await sayAloud("translate");
+    await sayUtterances("translate");
 
     expect(await collectSpeech(() => fireEvent(getAudioModeButton(), "accessibilityEscape"))).toEqual(["Stopped."]);
   });
 
   it.each(["accessibilityEscape", "accessibilityAction"])("exits on %s while idle", async (eventName) => {
-    await sayAloud("stop");
+    await sayUtterances("stop");
 
     const answer = await collectSpeech(() =>
       fireEvent(getAudioModeButton(), eventName, { nativeEvent: { actionName: "exit" } }),

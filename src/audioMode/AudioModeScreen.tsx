@@ -17,6 +17,7 @@ import { spacing, tones } from "../ui/theme";
 import { useIsNarrowLayout } from "../ui/useIsNarrowLayout";
 import { useColors, useColorScheme } from "../ui/useTheme";
 import type { StepState } from "./dialogue/dialogue";
+import { MagicTapArea } from "./MagicTapArea";
 import { getCommandNames } from "./matching/vocabulary";
 import { StateGraphic } from "./StateGraphic";
 import { useAudioMode } from "./useAudioMode";
@@ -53,48 +54,51 @@ export function AudioModeScreen(): ReactNode {
   );
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={{ backgroundColor: colors[background] }}
-      contentContainerStyle={styles.content}
-    >
-      {isFocused && state !== "idle" && <ActiveStateEffects state={state} />}
-      <Pressable
-        ref={buttonRef}
-        aria-label={t("profileSetup.audioMode")}
-        accessibilityActions={[{ name: "exit", label: t("audioMode.menu.exit") }]}
-        onAccessibilityAction={exitAudioMode}
-        onAccessibilityEscape={handleEscape}
-        onMagicTap={handleTap}
-        onPress={handleTap}
-        style={[styles.button, { paddingTop: insets.top + spacing.xxl, paddingBottom: insets.bottom + spacing.xxl }]}
+    <MagicTapArea onPerformMagicTap={handleTap}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ backgroundColor: colors[background] }}
+        contentContainerStyle={styles.content}
       >
-        <View aria-hidden style={styles.header}>
-          <Icon icon={EarIcon} color={foreground} />
-          <Text weight="semibold" color={foreground}>
-            {t("profileSetup.audioMode")}
+        {isFocused && state !== "idle" && <ActiveStateEffects state={state} />}
+        <Pressable
+          ref={buttonRef}
+          aria-label={t("profileSetup.audioMode")}
+          accessibilityActions={[{ name: "exit", label: t("audioMode.menu.exit") }]}
+          onAccessibilityAction={exitAudioMode}
+          onAccessibilityEscape={handleEscape}
+          // Otherwise VoiceOver taps the centre of the button, which a long caption moves off the screen.
+          onAccessibilityTap={handleTap}
+          onPress={handleTap}
+          style={[styles.button, { paddingTop: insets.top + spacing.xxl, paddingBottom: insets.bottom + spacing.xxl }]}
+        >
+          <View aria-hidden style={styles.header}>
+            <Icon icon={EarIcon} color={foreground} />
+            <Text weight="semibold" color={foreground}>
+              {t("profileSetup.audioMode")}
+            </Text>
+          </View>
+          <View aria-hidden style={styles.body}>
+            <StateGraphic state={state} level={level} cameraProps={cameraProps} />
+            <Text variant="display" color={foreground} style={[styles.text, !isNarrowLayout && styles.largeTitle]}>
+              {view.title ?? t(`audioMode.states.${state}.title`)}
+            </Text>
+            <Text
+              variant="translation"
+              color={foreground}
+              language={view.captionLanguage}
+              numberOfLines={state === "speaking" ? MAX_SPOKEN_CAPTION_LINES : undefined}
+              style={styles.text}
+            >
+              {view.caption ?? t(`audioMode.states.${state}.caption`)}
+            </Text>
+          </View>
+          <Text aria-hidden weight="semibold" color={foreground} style={styles.text}>
+            {view.hint ?? t(`audioMode.states.${state}.hint`, commandNames)}
           </Text>
-        </View>
-        <View aria-hidden style={styles.body}>
-          <StateGraphic state={state} level={level} cameraProps={cameraProps} />
-          <Text variant="display" color={foreground} style={[styles.text, !isNarrowLayout && styles.largeTitle]}>
-            {view.title ?? t(`audioMode.states.${state}.title`)}
-          </Text>
-          <Text
-            variant="translation"
-            color={foreground}
-            language={view.captionLanguage}
-            numberOfLines={state === "speaking" ? MAX_SPOKEN_CAPTION_LINES : undefined}
-            style={styles.text}
-          >
-            {view.caption ?? t(`audioMode.states.${state}.caption`)}
-          </Text>
-        </View>
-        <Text aria-hidden weight="semibold" color={foreground} style={styles.text}>
-          {view.hint ?? t(`audioMode.states.${state}.hint`, commandNames)}
-        </Text>
-      </Pressable>
-    </ScrollView>
+        </Pressable>
+      </ScrollView>
+    </MagicTapArea>
   );
 }
 

@@ -1,4 +1,5 @@
 import { MAX_CLIP_DURATION_MS, type MeterReading } from "../audio/clipRecorder";
+import { DIGITAL_SILENCE_DECIBELS } from "../audio/noiseFloor";
 import type { UtteranceKind } from "../services/speechInput";
 
 export type TurnStatus = "open" | "ended" | "silent";
@@ -14,7 +15,7 @@ const MIN_SPEECH_DECIBELS = -50;
 const SPEECH_OVER_NOISE_DECIBELS = 12;
 /** A single loud reading is a click or a knock. */
 const MIN_SPEECH_READING_COUNT = 2;
-/** A recorder's first readings can be digital silence, far below the room's noise. */
+/** The meter needs a few readings to rise to the level of the room. */
 const OUTLIER_READING_COUNT = 2;
 
 /** Decides from the `readings` so far whether the speaker has finished. */
@@ -32,11 +33,17 @@ export function getTurnStatus(readings: MeterReading[], kind: UtteranceKind): Tu
 }
 
 function findSpeechEndMs(readings: MeterReading[]): number | null {
-  const sortedDecibels = readings.map(({ decibels }) => decibels).sort((first, second) => first - second);
-  const noiseDecibels = sortedDecibels[OUTLIER_READING_COUNT] ?? Infinity;
-  const thresholdDecibels = Math.max(MIN_SPEECH_DECIBELS, noiseDecibels + SPEECH_OVER_NOISE_DECIBELS);
+  const thresholdDecibels = Math.max(MIN_SPEECH_DECIBELS, estimateNoiseDecibels(readings) + SPEECH_OVER_NOISE_DECIBELS);
   const speechTimesMs = readings
     .filter(({ decibels }) => decibels >= thresholdDecibels)
     .map(({ durationMs }) => durationMs);
   return speechTimesMs.length >= MIN_SPEECH_READING_COUNT ? Math.max(...speechTimesMs) : null;
+}
+
+function estimateNoiseDecibels(readings: MeterReading[]): number {
+  const levels = readings.map(({ decibels }) => decibels);
+  // A recorder reports digital silence until its input has started.
+  const startIndex = levels.findIndex((decibels) => decibels > DIGITAL_SILENCE_DECIBELS);
+  const sortedLevels = levels.slice(Math.max(0, startIndex)).sort((first, second) => first - second);
+  return sortedLevels[OUTLIER_READING_COUNT] ?? Infinity;
 }

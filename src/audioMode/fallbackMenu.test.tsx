@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
   getAudioModeButton,
   prolongSpeech,
-  sayAloud,
+  sayUtterances,
   startAudioMode,
   tapScreen,
   waitForSpeech,
@@ -81,7 +81,7 @@ it("explains the microphone dialog before it opens", async () => {
 it("reads cached messages while offline", async () => {
   new FakeRoomServer(buildMessages(1));
   await startAudioMode();
-  await sayAloud("read new messages", "no");
+  await sayUtterances("read new messages", "no");
   disconnectNetwork();
 
   await tapScreen();

@@ -4,11 +4,11 @@ import { getRecentMessages, getUnreadMessages, type SpokenMessage } from "../roo
 import type { Room } from "../rooms/types";
 import { getServices } from "../services/services";
 import { runExit } from "./commands/exit";
-import { buildMessagePassages, enterRoom, markSpoken, RECENT_MESSAGE_COUNT } from "./commands/roomMessages";
+import { buildMessagePassages, enterRoom, markMessageRead, RECENT_MESSAGE_COUNT } from "./commands/roomMessages";
 import type { Dialogue } from "./dialogue/dialogue";
 import { type SpeechInputError, StopRequestedError } from "./dialogue/errors";
 import { sayPrompt, sayResult, speakResult } from "./dialogue/speaking";
-import { chooseByTap, offerOption } from "./dialogue/tapMenu";
+import { chooseOptionByTap, offerOption } from "./dialogue/tapMenu";
 import { runWork } from "./dialogue/waiting";
 
 /** What the user can still do by tapping when speech cannot be heard. Resolves to whether an option was picked. */
@@ -17,7 +17,7 @@ export async function runFallbackMenu(dialogue: Dialogue, { reason }: SpeechInpu
     reason === "microphoneDenied" ? getServices().system.openSettings : () => router.navigate("/settings");
 
   await sayPrompt(dialogue, `audioMode.unavailable.${reason}`);
-  const option = await chooseByTap(dialogue, [
+  const option = await chooseOptionByTap(dialogue, [
     { label: "audioMode.menu.cachedMessages", runOption: () => readCachedMessages(dialogue) },
     { label: "common.openSettings", runOption: openSettings },
     { label: "audioMode.menu.exit", runOption: () => runExit(dialogue) },
@@ -40,7 +40,7 @@ async function readCachedMessages(dialogue: Dialogue): Promise<void> {
     for (const message of messages) {
       if ((await speakResult(dialogue, buildMessagePassages(dialogue, message))) !== "completed")
         throw new StopRequestedError();
-      if (areUnread) void markSpoken(message);
+      if (areUnread) void markMessageRead(message);
     }
     messageCount += messages.length;
   }

@@ -22,7 +22,7 @@ import {
 } from "./dialogue/errors";
 import { hearUtterance, requireSpeechInput } from "./dialogue/hearing";
 import { MAX_UNRECOGNIZED_COUNT } from "./dialogue/questions";
-import { type PromptKey, sayError, sayPrompt, sayResult } from "./dialogue/speaking";
+import { buildPrompt, type PromptKey, sayError, sayPrompt, sayResult, speakQuestion } from "./dialogue/speaking";
 import { waitForTap } from "./dialogue/waiting";
 import { offerCameraSettings, runFallbackMenu } from "./fallbackMenu";
 import { matchCommand, matchCommandWithLanguage } from "./matching/matchSpeech";
@@ -57,7 +57,7 @@ export async function runAudioMode(dialogue: Dialogue, firstTask: Task): Promise
 
 export async function askForCommand(dialogue: Dialogue): Promise<unknown> {
   await requireSpeechInput(dialogue);
-  await sayPrompt(dialogue, "audioMode.askCommand");
+  await speakQuestion(dialogue, buildPrompt(dialogue.language, "audioMode.askCommand"));
   return hearCommand(dialogue);
 }
 

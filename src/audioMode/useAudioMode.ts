@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
-import { useClipRecorder } from "../audio/clipRecorder";
+import { useClipRecorder } from "../audio/ClipRecorderProvider";
 import { runExit } from "./commands/exit";
 import type { StepView } from "./dialogue/dialogue";
 import { sayPrompt } from "./dialogue/speaking";

@@ -1,13 +1,11 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fakeDevice } from "../../test/fakeDevice";
 import { fakeMicrophone } from "../../test/fakeExpoAudio";
-import { mockTranslation, recordSpeech, startRecording } from "../../test/interactions";
+import { mockTranslation, pressButton, recordSpeech, startRecording } from "../../test/interactions";
 import { renderSignedInApp } from "../../test/renderApp";
-import { getTranslator } from "../i18n/i18n";
 import { useLanguagePairs } from "../translation/languagePairs";
 
-const translateToVietnamese = getTranslator("vi");
-const SPEAK_VIETNAMESE = translateToVietnamese("conversation.speakOwnLanguage");
+const SPEAK_VIETNAMESE = "Speak: Vietnamese";
 
 beforeEach(() => useLanguagePairs.setState({ conversation: { A: "en", B: "vi" } }));
 
@@ -47,10 +45,19 @@ it("takes typed text when the microphone is denied", async () => {
   const requests = mockTranslation({ speaker: "A" });
   await renderSignedInApp("/conversation");
 
-  fireEvent.press(await screen.findByRole("button", { name: "Type in English" }));
+  await pressButton("Type in English");
   fireEvent.changeText(screen.getByLabelText("Text to translate"), "Is this seat free?");
-  fireEvent.press(screen.getByRole("button", { name: "Translate" }));
+  await pressButton("Translate");
 
   await screen.findByText("YOU SAID");
   expect(requests).toMatchObject([{ speaker: "A", text: "Is this seat free?" }]);
+});
+
+it("keeps the talk buttons after a first denial of the microphone", async () => {
+  fakeMicrophone.permission = "deniedOnce";
+
+  await renderSignedInApp("/conversation");
+
+  await screen.findByRole("link", { name: "Open Settings" });
+  expect(screen.getAllByRole("button", { name: /^Speak/ })).toHaveLength(2);
 });

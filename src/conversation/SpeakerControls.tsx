@@ -2,8 +2,8 @@ import { KeyboardIcon } from "phosphor-react-native/src/icons/Keyboard";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useIsMicrophoneDenied } from "../audio/microphonePermission";
-import { getTranslator } from "../i18n/i18n";
+import { useIsMicrophoneBlocked } from "../audio/microphonePermission";
+import { getTranslator, i18n } from "../i18n/i18n";
 import { NATIVE_LANGUAGE_NAMES } from "../i18n/languages";
 import { NATIVE_LANGUAGE_OPTIONS } from "../translation/languageOptions";
 import type { Speaker } from "../translation/languagePairs";
@@ -31,7 +31,7 @@ const NARROW_TALK_BUTTON_SIZE = 64;
 export function SpeakerControls(props: Props): ReactNode {
   const { speaker, conversation, onToggleLanguageList, onType } = props;
   const styles = useStyles();
-  const isMicrophoneDenied = useIsMicrophoneDenied();
+  const isMicrophoneBlocked = useIsMicrophoneBlocked();
   const isNarrowLayout = useIsNarrowLayout();
   const language = conversation.languages[speaker];
   const t = getTranslator(language);
@@ -41,6 +41,11 @@ export function SpeakerControls(props: Props): ReactNode {
     conversation.turn.state.status === "working" || (conversation.recording.isRecording && !isRecording);
   const tone = speaker === "A" ? "primary" : "secondary";
   const size = isNarrowLayout ? NARROW_TALK_BUTTON_SIZE : TALK_BUTTON_SIZE;
+
+  // The screen reader belongs to the phone's owner, who also has to find the other person's button.
+  function getButtonLabel(actionKey: "talk.speak" | "translation.type", ownLanguageLabel: string): string {
+    return language === i18n.language ? ownLanguageLabel : `${i18n.t(actionKey)}: ${i18n.t(`languages.${language}`)}`;
+  }
 
   function startTalking(): void {
     onToggleLanguageList(false);
@@ -59,10 +64,9 @@ export function SpeakerControls(props: Props): ReactNode {
   return (
     <View style={styles.controls}>
       <SpeakerLanguagePicker {...props} />
-      {isMicrophoneDenied ? (
+      {isMicrophoneBlocked ? (
         <IconButton
-          label={t("conversation.typeInOwnLanguage")}
-          accessibilityLanguage={language}
+          label={getButtonLabel("translation.type", t("conversation.typeInOwnLanguage"))}
           icon={KeyboardIcon}
           tone={tone}
           size={size}
@@ -71,8 +75,8 @@ export function SpeakerControls(props: Props): ReactNode {
         />
       ) : (
         <TalkButton
-          label={t("conversation.speakOwnLanguage")}
-          language={language}
+          label={getButtonLabel("talk.speak", t("conversation.speakOwnLanguage"))}
+          instructionLanguage={language}
           tone={tone}
           size={size}
           isRecording={isRecording}

@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { buildSentence } from "../../test/audioSamples";
 import { fakeDevice } from "../../test/fakeDevice";
 import { fakeMicrophone } from "../../test/fakeExpoAudio";
-import { selectOption } from "../../test/interactions";
+import { pressButton, selectOption } from "../../test/interactions";
 import {
   buildListenSession,
   mockListenServer,
@@ -20,10 +20,6 @@ let requests;
 beforeEach(() => {
   requests = mockListenServer();
 });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function startSession() {
   await renderSignedInApp("/listen");
@@ -56,6 +52,15 @@ it("links to Settings when the microphone is denied", async () => {
   await renderSignedInApp("/listen");
 
   expect(await screen.findByRole("link", { name: "Open Settings" })).toBeOnTheScreen();
+});
+
+it("asks for the microphone again after a first denial", async () => {
+  fakeMicrophone.permission = "deniedOnce";
+  await renderSignedInApp("/listen");
+
+  await pressButton("Retry");
+
+  expect(await screen.findByRole("button", { name: "Start" })).toBeOnTheScreen();
 });
 
 it("shows the original only on request", async () => {

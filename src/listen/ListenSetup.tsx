@@ -9,7 +9,11 @@ import { UserSoundIcon } from "phosphor-react-native/src/icons/UserSound";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useProfile } from "../api/account";
-import { useIsMicrophoneDenied } from "../audio/microphonePermission";
+import {
+  requestMicrophonePermission,
+  useIsMicrophoneBlocked,
+  useIsMicrophoneDenied,
+} from "../audio/microphonePermission";
 import { getErrorMessage } from "../i18n/i18n";
 import { useLanguageOptions } from "../translation/languageOptions";
 import { getDefaultCounterpart, useLanguagePairs } from "../translation/languagePairs";
@@ -36,9 +40,8 @@ export function ListenSetup(): ReactNode {
   );
 
   if (isMicrophoneDenied) {
-    const footer = <Button label={t("listen.typeInstead")} icon={KeyboardIcon} onPress={() => router.push("/voice")} />;
     return (
-      <Screen header={header} footer={footer}>
+      <Screen header={header} footer={<MicrophoneDeniedControls />}>
         <PermissionState
           icon={MicrophoneSlashIcon}
           title={t("microphone.denied")}
@@ -58,6 +61,20 @@ function openHistory(): void {
   // A start that is still pending must not open the microphone behind History.
   closeListenSession();
   router.push("/history");
+}
+
+function MicrophoneDeniedControls(): ReactNode {
+  const { t } = useTranslation();
+  const isMicrophoneBlocked = useIsMicrophoneBlocked();
+
+  return (
+    <>
+      {!isMicrophoneBlocked && (
+        <Button label={t("common.retry")} icon={MicrophoneIcon} tone="neutral" onPress={requestMicrophonePermission} />
+      )}
+      <Button label={t("listen.typeInstead")} icon={KeyboardIcon} onPress={() => router.push("/voice")} />
+    </>
+  );
 }
 
 function StartControls(): ReactNode {

@@ -24,7 +24,7 @@ export async function captureAudio(listener: CaptureListener, signal: AbortSigna
   while (!signal.aborted) {
     if (AppState.currentState !== "background") {
       // Opening fails for as long as a call holds the microphone, which is an interruption like any other.
-      await runWithMicrophone(() => streamUntilInterrupted(listener, signal)).catch(() => {});
+      await runWithMicrophone(() => streamAudioUntilInterrupted(listener, signal)).catch(() => {});
     }
     if (!signal.aborted) listener.onInterruption();
     await waitForTimeout(REOPEN_DELAY_MS, signal);
@@ -33,7 +33,7 @@ export async function captureAudio(listener: CaptureListener, signal: AbortSigna
 }
 
 /** Resolves when `signal` aborts, the buffers stop, or the app goes to the background, where it may not record. */
-async function streamUntilInterrupted(listener: CaptureListener, signal: AbortSignal): Promise<void> {
+async function streamAudioUntilInterrupted(listener: CaptureListener, signal: AbortSignal): Promise<void> {
   let bufferCount = 0;
   let mutedMs = 0;
   const stream = await getServices().openPcmStream((buffer) => {

@@ -1,4 +1,4 @@
-import { AppState } from "react-native";
+import { changeAppState } from "../../test/appState";
 import { buildSentence, countSamples, readSpeechSamples } from "../../test/audioSamples";
 import { fakeDevice, fakeServices } from "../../test/fakeDevice";
 import { playSamples, startMockedSession, waitForListenState, waitForMicrophone } from "../../test/listen";
@@ -33,9 +33,7 @@ it("reports an interruption when the buffers hold only zeros", () => {
 });
 
 it("closes the microphone when the app goes to the background", async () => {
-  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
-
-  handleAppState("background");
+  changeAppState("background");
   await jest.advanceTimersByTimeAsync(0);
 
   expect(fakeDevice.emitPcmBuffer).toBeNull();

@@ -55,14 +55,14 @@ export function resumeListening(): void {
 }
 
 /** Speaks the summary with capture paused. Capture resumes afterwards, unless it was paused before. */
-export async function speakSummary(signal?: AbortSignal): Promise<SpeechOutcome> {
+export async function speakSummary(): Promise<SpeechOutcome> {
   const { session, status, isSpeakingSummary } = getState();
   if (!session || isSpeakingSummary) return "interrupted";
 
   setState({ isSpeakingSummary: true });
   await pauseListening();
   if (!isCurrentSession(session.id)) return "interrupted";
-  const outcome = await speakText({ text: buildSpokenSummary(session, status), language: session.targetLang }, signal);
+  const outcome = await speakText({ text: buildSpokenSummary(session, status), language: session.targetLang });
   setState({ isSpeakingSummary: false });
   if (status !== "paused") resumeListening();
   return outcome;

@@ -23,7 +23,7 @@ function mockChunkResponse(respond) {
   return mockEndpoint("post", `${SESSION_PATH}/chunks`, respond);
 }
 
-async function speakOffline(sentenceCount) {
+async function playSentencesOffline(sentenceCount) {
   onlineManager.setOnline(false);
   mockEndpoint("post", `${SESSION_PATH}/*`, respondWithNetworkError());
   Array(sentenceCount).fill(buildSentence(4000)).forEach(playSamples);
@@ -37,7 +37,7 @@ function reconnectDevice() {
 }
 
 it("uploads a minute of offline speech in order", async () => {
-  await speakOffline(15);
+  await playSentencesOffline(15);
 
   reconnectDevice();
   await pauseListening();
@@ -46,7 +46,7 @@ it("uploads a minute of offline speech in order", async () => {
 });
 
 it("announces a delay and its end while the microphone is open", async () => {
-  await speakOffline(2);
+  await playSentencesOffline(2);
 
   reconnectDevice();
 
@@ -67,7 +67,7 @@ it("deletes a chunk's audio once the server has it", async () => {
 });
 
 it("saves a session that was stopped offline and then closed", async () => {
-  await speakOffline(2);
+  await playSentencesOffline(2);
   expect(await stopListening()).toBe("queued");
   closeListenSession();
 
@@ -120,7 +120,7 @@ it("ends a session that was deleted on another device", async () => {
 });
 
 it("leaves nothing behind after sign-out", async () => {
-  await speakOffline(1);
+  await playSentencesOffline(1);
   playSamples(readSpeechSamples());
 
   await clearAccount();

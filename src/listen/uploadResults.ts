@@ -41,8 +41,8 @@ export function handleQueueEmptied(): void {
 }
 
 export function describeDelay(uploadError: unknown): string {
-  const reassurance = i18n.t("listen.delayed");
-  return uploadError ? `${getErrorMessage(uploadError)}\n${reassurance}` : reassurance;
+  const delayNotice = i18n.t("listen.delayed");
+  return uploadError ? `${getErrorMessage(uploadError)}\n${delayNotice}` : delayNotice;
 }
 
 function refreshHistory(): void {

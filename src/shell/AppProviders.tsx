@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { queryClient } from "../api/queryClient";
+import { ClipRecorderProvider } from "../audio/ClipRecorderProvider";
 import { useIsModalOpen } from "../ui/ModalLayer";
 import { ToastHost } from "../ui/ToastHost";
 import { createThemedStyles, useColorScheme } from "../ui/useTheme";
@@ -22,7 +23,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
         <QueryClientProvider client={queryClient}>
           <PortalProvider>
             <View aria-hidden={isModalOpen} collapsable={false} style={styles.root}>
-              {children}
+              <ClipRecorderProvider>{children}</ClipRecorderProvider>
             </View>
           </PortalProvider>
         </QueryClientProvider>

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { changeAppState } from "../../test/appState";
 import { fakeDevice } from "../../test/fakeDevice";
 import { fakeMicrophone, fakeRecorder } from "../../test/fakeExpoAudio";
-import { mockTranslation, startRecording } from "../../test/interactions";
+import { mockTranslation, pressButton, startRecording } from "../../test/interactions";
 import { renderSignedInApp } from "../../test/renderApp";
 
 let requests;
@@ -15,10 +16,6 @@ beforeEach(async () => {
 
 function getTalkButton() {
   return screen.getByRole("button", { name: "Speak" });
-}
-
-function moveAppToBackground() {
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("background")));
 }
 
 it("translates when a held button is released", async () => {
@@ -47,14 +44,21 @@ it("ends the recording after 60 seconds", async () => {
   expect(await screen.findByText("¿Dónde está la estación?")).toBeOnTheScreen();
 });
 
+it("keeps the screen awake during a recording", async () => {
+  await startRecording("Speak");
+
+  await waitFor(() => expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1));
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+});
+
 it.each([
-  ["Cancel", () => fireEvent.press(screen.getByRole("button", { name: "Cancel" }))],
-  ["navigation", () => fireEvent.press(screen.getByRole("button", { name: "Back" }))],
-  ["backgrounding", moveAppToBackground],
+  ["Cancel", () => pressButton("Cancel")],
+  ["navigation", () => pressButton("Back")],
+  ["backgrounding", () => act(async () => changeAppState("background"))],
 ])("releases the microphone and discards the clip on %s", async (_, interruptRecording) => {
   await startRecording("Speak");
 
-  interruptRecording();
+  await interruptRecording();
 
   await waitFor(() => expect(fakeDevice.deletedUris).toEqual(["file:///clip-1.m4a"]));
   expect(fakeMicrophone.isOpen).toBe(false);

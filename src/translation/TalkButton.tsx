@@ -16,7 +16,7 @@ type Props = {
   renderInstruction?: (instruction: string) => ReactNode;
   tone?: Tone;
   size?: number;
-  language?: LangCode;
+  instructionLanguage?: LangCode;
   disabled?: boolean;
 };
 
@@ -30,8 +30,7 @@ const HALO_ALPHA_HEX = "40";
 export function TalkButton(props: Props): ReactNode {
   const { label, isRecording, onStart, onStop, renderInstruction, tone = "primary", size = TALK_BUTTON_SIZE } = props;
   const interfaceLanguage = useInterfaceLanguage();
-  const language = props.language ?? interfaceLanguage;
-  const t = getTranslator(language);
+  const t = getTranslator(props.instructionLanguage ?? interfaceLanguage);
   const colors = useColors();
   const [isHeld, setIsHeld] = useState(false);
   const pressedAtRef = useRef(0);
@@ -63,12 +62,10 @@ export function TalkButton(props: Props): ReactNode {
       <IconButton
         // The name stays the same while recording, or the screen reader would speak the change into the microphone.
         label={label}
-        accessibilityHint={t("talk.hint")}
-        accessibilityLanguage={language}
+        accessibilityHint={getTranslator(interfaceLanguage)("talk.hint")}
         accessibilityActions={[{ name: "activate", label }]}
         onAccessibilityAction={toggleRecording}
         onAccessibilityTap={toggleRecording}
-        onMagicTap={toggleRecording}
         onPressIn={handlePress}
         onPressOut={handleRelease}
         pressRetentionOffset={PRESS_RETENTION_OFFSET}

@@ -1,7 +1,7 @@
-import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useState } from "react";
 import type { SpeechContent } from "../audio/audioArbiter";
 import { splitSpeechText } from "../audio/splitSpeechText";
+import { useKeepAwakeWhile } from "../audio/useKeepAwakeWhile";
 import { useSpeech } from "../audio/useSpeech";
 
 type ReadingMode = "toEnd" | "single";
@@ -24,8 +24,9 @@ export function useReadAloud(passages: (SpeechContent | null)[], isTranslating =
   const [playback, setPlayback] = useState<Playback | null>(null);
   const { text, language, idiomNote, isLastChunk } = (playback && getSpokenChunk(passages, playback)) ?? {};
   const passageCount = passages.length;
-  // iOS stops speech when the screen locks, which would cut a long text short.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const isReading = playback !== null && playback.mode !== "paused" && (text !== undefined || isTranslating);
+  // `useSpeech` does not cover the time between two passages.
+  useKeepAwakeWhile(isReading);
 
   useEffect(() => {
     if (!playback || playback.mode === "paused" || text === undefined || !language) return;
@@ -45,7 +46,7 @@ export function useReadAloud(passages: (SpeechContent | null)[], isTranslating =
   return {
     passageIndex: playback?.passageIndex ?? null,
     passageCount,
-    isReading: playback !== null && playback.mode !== "paused" && (text !== undefined || isTranslating),
+    isReading,
     startReading: (passageIndex, mode = "toEnd") => setPlayback({ mode, passageIndex, chunkIndex: 0 }),
     pauseReading: () => setPlayback(playback && { ...playback, mode: "paused" }),
     resumeReading: () => setPlayback({ passageIndex: 0, chunkIndex: 0, ...playback, mode: "toEnd" }),

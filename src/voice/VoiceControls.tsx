@@ -1,12 +1,13 @@
 import { getStringAsync } from "expo-clipboard";
 import { ClipboardTextIcon } from "phosphor-react-native/src/icons/ClipboardText";
 import { KeyboardIcon } from "phosphor-react-native/src/icons/Keyboard";
+import { MicrophoneIcon } from "phosphor-react-native/src/icons/Microphone";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { isValidLength, MAX_TEXT_LENGTH } from "../api/limits";
-import { useIsMicrophoneDenied } from "../audio/microphonePermission";
+import { useIsMicrophoneBlocked, useIsMicrophoneDenied } from "../audio/microphonePermission";
 import { LanguagePairBar } from "../translation/LanguagePairBar";
 import { TalkButton } from "../translation/TalkButton";
 import { Button } from "../ui/Button";
@@ -21,7 +22,7 @@ export function VoiceControls({ voice }: Props): ReactNode {
   return (
     <>
       <LanguagePairBar pair={voice.pair} onChange={voice.changePair} onSwap={voice.swapPair} />
-      {voice.view.type === "editor" ? (
+      {voice.view.type === "editor" && !voice.recording.isRecording ? (
         <EditorControls voice={voice} text={voice.view.text} />
       ) : (
         <SpeechControls voice={voice} />
@@ -33,9 +34,13 @@ export function VoiceControls({ voice }: Props): ReactNode {
 function EditorControls({ voice, text }: Props & { text: string }): ReactNode {
   const { t } = useTranslation();
   const isMicrophoneDenied = useIsMicrophoneDenied();
+  const isMicrophoneBlocked = useIsMicrophoneBlocked();
 
   return (
     <View style={styles.editorControls}>
+      {isMicrophoneDenied && !isMicrophoneBlocked && (
+        <IconButton label={t("talk.speak")} icon={MicrophoneIcon} size={52} onPress={voice.translateSpeech} />
+      )}
       {!isMicrophoneDenied && (
         <IconButton
           label={t("voice.discardText")}
@@ -57,7 +62,7 @@ function EditorControls({ voice, text }: Props & { text: string }): ReactNode {
 
 function SpeechControls({ voice }: Props): ReactNode {
   const { t } = useTranslation();
-  const isMicrophoneDenied = useIsMicrophoneDenied();
+  const isMicrophoneBlocked = useIsMicrophoneBlocked();
   const { isRecording, stopRecording } = voice.recording;
 
   function openEditor(): void {
@@ -70,7 +75,7 @@ function SpeechControls({ voice }: Props): ReactNode {
     else showToast(t("voice.clipboardEmpty"));
   }
 
-  if (isMicrophoneDenied) return <Button label={t("translation.type")} icon={KeyboardIcon} onPress={openEditor} />;
+  if (isMicrophoneBlocked) return <Button label={t("translation.type")} icon={KeyboardIcon} onPress={openEditor} />;
 
   return (
     <View style={styles.speechControls}>

@@ -2,21 +2,18 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { buildVoice, fakeDevice, fakeServices } from "../../test/fakeDevice";
 import { fakeMicrophone } from "../../test/fakeExpoAudio";
-import { mockTranslation, recordSpeech, selectOption } from "../../test/interactions";
+import { mockTranslation, pressButton, recordSpeech, selectOption, startRecording } from "../../test/interactions";
 import { mockEndpoint, respondWithJson, respondWithNetworkError, respondWithNoContent } from "../../test/mockServer";
 import { renderSignedInApp } from "../../test/renderApp";
+import { queryClient } from "../api/queryClient";
 
 const TRANSLATION = "¿Dónde está la estación?";
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
-
 async function translateText(text = "Where is the station?") {
   await renderSignedInApp("/voice");
-  pressButton("Type");
+  await pressButton("Type");
   fireEvent.changeText(screen.getByLabelText("Text to translate"), text);
-  pressButton("Translate");
+  await pressButton("Translate");
 }
 
 it("speaks the translation, then its idiom note", async () => {
@@ -32,7 +29,7 @@ it("speaks the translation again on Replay", async () => {
   await translateText();
   await waitFor(() => expect(fakeDevice.spokenTexts).toHaveLength(1));
 
-  fireEvent.press(await screen.findByRole("button", { name: "Replay" }));
+  await pressButton("Replay");
 
   await waitFor(() => expect(fakeDevice.spokenTexts).toEqual([TRANSLATION, TRANSLATION]));
 });
@@ -64,7 +61,7 @@ it("retries a failed turn with the same id and clip", async () => {
   await screen.findByText("You are offline");
   const retriedRequests = mockTranslation();
 
-  pressButton("Retry");
+  await pressButton("Retry");
 
   await screen.findByText(TRANSLATION);
   expect(retriedRequests).toEqual(failedRequests);
@@ -96,10 +93,26 @@ it("translates from the language that the user picks after an uncertain detectio
   await screen.findByRole("heading", { name: "Which language is this?" });
   const requests = mockTranslation();
 
-  pressButton(/Deutsch/);
+  await pressButton(/Deutsch/);
 
   await screen.findByText(TRANSLATION);
   expect(requests).toMatchObject([{ text: "Gift", sourceLang: "de" }]);
+});
+
+it("keeps the talk button when an earlier turn finishes during a recording", async () => {
+  let finishTurn;
+  const turnCompletion = new Promise((resolve) => (finishTurn = resolve));
+  const respond = respondWithJson({ status: "same_language", sourceText: "Buenos días" });
+  mockEndpoint("post", "/utterances", () => turnCompletion.then(respond));
+  await renderSignedInApp("/voice");
+  await recordSpeech("Speak");
+  await screen.findByText("Working");
+  await startRecording("Speak");
+
+  finishTurn();
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+
+  expect(screen.getByRole("button", { name: "Speak" })).toBeOnTheScreen();
 });
 
 it("keeps text that is already in the target language", async () => {
@@ -134,7 +147,7 @@ it("saves the translation's session", async () => {
   mockEndpoint("post", "/sessions/session-7/save", respondWithNoContent());
   await translateText();
 
-  fireEvent.press(await screen.findByRole("button", { name: "Save" }));
+  await pressButton("Save");
 
   expect(await screen.findByRole("button", { name: "Saved" })).toBeOnTheScreen();
 });
@@ -146,4 +159,14 @@ it("links to the system settings when the microphone is denied", async () => {
   fireEvent.press(await screen.findByRole("link", { name: "Open Settings" }));
 
   expect(fakeServices.system.openSettings).toHaveBeenCalledTimes(1);
+});
+
+it("asks for the microphone again after a first denial", async () => {
+  fakeMicrophone.permission = "deniedOnce";
+  await renderSignedInApp("/voice");
+  await screen.findByRole("link", { name: "Open Settings" });
+
+  await pressButton("Speak");
+
+  expect(await screen.findByText(/^Listening…/)).toBeOnTheScreen();
 });

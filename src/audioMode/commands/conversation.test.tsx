@@ -1,4 +1,4 @@
-import { getSpeechLanguage, sayAloud, startAudioMode, tapScreen } from "../../../test/audioModeUser";
+import { getSpeechLanguage, sayUtterances, startAudioMode, tapScreen } from "../../../test/audioModeUser";
 import { mockTranslation } from "../../../test/interactions";
 import { mockEndpoint, respondWithNetworkError, respondWithNoContent } from "../../../test/mockServer";
 import { getTranslator } from "../../i18n/i18n";
@@ -15,25 +15,25 @@ beforeEach(async () => {
 });
 
 it("asks for the other language", async () => {
-  expect(await sayAloud("conversation")).toEqual(["Which language does the other person speak?"]);
+  expect(await sayUtterances("conversation")).toEqual(["Which language does the other person speak?"]);
 });
 
 it("refuses the home language as the other language", async () => {
-  expect(await sayAloud("conversation", "English")).toEqual([
+  expect(await sayUtterances("conversation", "English")).toEqual([
     "That is your own language.",
     "Which language does the other person speak?",
   ]);
 });
 
 it("speaks the translation, then prompts the other person in their language", async () => {
-  const answer = await sayAloud("conversation", "Vietnamese", "Hello");
+  const answer = await sayUtterances("conversation", "Vietnamese", "Hello");
 
   expect(answer).toEqual(["Xin chào", VIETNAMESE_TURN_PROMPT]);
   expect(getSpeechLanguage(VIETNAMESE_TURN_PROMPT)).toBe("vi");
 });
 
 it("alternates the speakers within one session", async () => {
-  await sayAloud("conversation in Vietnamese", "Hello", "Chào bạn");
+  await sayUtterances("conversation in Vietnamese", "Hello", "Chào bạn");
 
   expect(turnRequests).toMatchObject([
     { speaker: "A", sourceLang: "en", targetLang: "vi" },
@@ -42,14 +42,16 @@ it("alternates the speakers within one session", async () => {
 });
 
 it("offers to save on “stop”", async () => {
-  expect(await sayAloud("conversation in Vietnamese", "Hello", "stop")).toEqual(["Shall I save this conversation?"]);
+  expect(await sayUtterances("conversation in Vietnamese", "Hello", "stop")).toEqual([
+    "Shall I save this conversation?",
+  ]);
 });
 
 it.each([
   ["yes", "Saved to History", 1],
   ["no", "The conversation has ended.", 0],
 ])("answers “%s” to saving with “%s”", async (utterance, expectedText, expectedSaveCount) => {
-  const answer = await sayAloud("conversation in Vietnamese", "Hello", "stop", utterance);
+  const answer = await sayUtterances("conversation in Vietnamese", "Hello", "stop", utterance);
 
   expect(answer).toEqual([expectedText]);
   expect(saveRequests).toHaveLength(expectedSaveCount);
@@ -57,12 +59,12 @@ it.each([
 
 it("saves on a tap after a failure", async () => {
   mockEndpoint("post", "/sessions/:id/save", respondWithNetworkError());
-  const failure = await sayAloud("conversation in Vietnamese", "Hello", "stop", "yes");
+  const failure = await sayUtterances("conversation in Vietnamese", "Hello", "stop", "yes");
   mockEndpoint("post", "/sessions/:id/save", respondWithNoContent());
 
   expect([...failure, ...(await tapScreen())]).toEqual(["You are offline", "Tap to try again.", "Saved to History"]);
 });
 
 it("does not offer to save a conversation without turns", async () => {
-  expect(await sayAloud("conversation in Vietnamese", "stop")).toEqual(["The conversation has ended."]);
+  expect(await sayUtterances("conversation in Vietnamese", "stop")).toEqual(["The conversation has ended."]);
 });

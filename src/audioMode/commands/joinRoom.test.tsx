@@ -5,7 +5,7 @@ import {
   collectSpeech,
   getAudioModeButton,
   prolongSpeech,
-  sayAloud,
+  sayUtterances,
   startAudioMode,
   tapScreen,
   waitForSpeech,
@@ -33,7 +33,7 @@ beforeEach(() => {
 
 it("confirms an invite link that started the app", async () => {
   expect(await startAudioMode({}, "/join/K7M4QX")).toEqual([JOIN_QUESTION]);
-  expect(await sayAloud("yes")).toEqual(["You joined Family."]);
+  expect(await sayUtterances("yes")).toEqual(["You joined Family."]);
   expect(joinRequests).toEqual([{ joinCode: "K7M4QX" }]);
 });
 
@@ -41,7 +41,7 @@ it("lets the user decline a link that is opened during Audio mode", async () => 
   await startAudioMode();
 
   expect(await collectSpeech(() => router.navigate("/join/K7M4QX"))).toEqual([JOIN_QUESTION]);
-  expect(await sayAloud("no")).toEqual(["Cancelled."]);
+  expect(await sayUtterances("no")).toEqual(["Cancelled."]);
   expect(joinRequests).toEqual([]);
 });
 
@@ -49,13 +49,13 @@ it("takes the code from the clipboard", async () => {
   setClipboard("Join us: tolka://join/K7M4QX");
   await startAudioMode();
 
-  expect(await sayAloud("join room")).toEqual([expect.stringContaining("allow pasting"), JOIN_QUESTION]);
+  expect(await sayUtterances("join room")).toEqual([expect.stringContaining("allow pasting"), JOIN_QUESTION]);
 });
 
 it("takes the code from a QR code, and ignores other QR codes", async () => {
   await startAudioMode();
   prolongSpeech(SCAN_INSTRUCTION);
-  await sayAloud("join a room");
+  await sayUtterances("join a room");
 
   fakeCamera.props.onBarcodeScanned({ data: "https://example.com/menu" });
   fakeCamera.props.onBarcodeScanned({ data: "tolka://join/K7M4QX" });
@@ -66,7 +66,7 @@ it("takes the code from a QR code, and ignores other QR codes", async () => {
 it("releases the camera when no QR code comes into view", async () => {
   await startAudioMode();
   prolongSpeech(SCAN_INSTRUCTION);
-  await sayAloud("join room");
+  await sayUtterances("join room");
   jest.useFakeTimers({ advanceTimers: true });
 
   await act(async () => fireEvent.press(getAudioModeButton()));
@@ -80,5 +80,5 @@ it("says when the code is unknown", async () => {
   mockEndpoint("post", "/rooms/join", respondWithError("room_not_found", 404));
   await startAudioMode();
 
-  expect(await sayAloud("join room", "yes")).toEqual(["Room not found"]);
+  expect(await sayUtterances("join room", "yes")).toEqual(["Room not found"]);
 });

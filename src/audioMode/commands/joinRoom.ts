@@ -14,26 +14,26 @@ const QR_SCAN_TIMEOUT_MS = 30_000;
 export async function runJoinRoom(dialogue: Dialogue): Promise<void> {
   const invitedCode = usePendingInvite.getState().joinCode;
   if (invitedCode) {
-    const isAccepted = await askToJoin(dialogue, invitedCode);
+    const isAccepted = await confirmJoinCode(dialogue, invitedCode);
     clearPendingInvite();
-    return isAccepted ? joinWithCode(dialogue, invitedCode) : sayResult(dialogue, "audioMode.cancelled");
+    return isAccepted ? joinRoomWithCode(dialogue, invitedCode) : sayResult(dialogue, "audioMode.cancelled");
   }
 
   const copiedCode = await readClipboardCode(dialogue);
-  if (copiedCode && (await askToJoin(dialogue, copiedCode))) return joinWithCode(dialogue, copiedCode);
+  if (copiedCode && (await confirmJoinCode(dialogue, copiedCode))) return joinRoomWithCode(dialogue, copiedCode);
 
   const scannedCode = await runWithCamera(dialogue, () => scanJoinCode(dialogue));
-  if (scannedCode && (await askToJoin(dialogue, scannedCode))) return joinWithCode(dialogue, scannedCode);
+  if (scannedCode && (await confirmJoinCode(dialogue, scannedCode))) return joinRoomWithCode(dialogue, scannedCode);
   await sayResult(dialogue, scannedCode ? "audioMode.cancelled" : "audioMode.join.noCode");
 }
 
-function askToJoin(dialogue: Dialogue, joinCode: string): Promise<boolean> {
+function confirmJoinCode(dialogue: Dialogue, joinCode: string): Promise<boolean> {
   return askConfirmation(dialogue, { prompt: "audioMode.join.askJoin", values: { code: spellJoinCode(joinCode) } }, [
     "joinRoom",
   ]);
 }
 
-async function joinWithCode(dialogue: Dialogue, joinCode: string): Promise<void> {
+async function joinRoomWithCode(dialogue: Dialogue, joinCode: string): Promise<void> {
   const room = await commitChange(dialogue, () => joinRoom(joinCode));
   dialogue.currentRoomId = room.id;
   await sayResult(dialogue, "audioMode.join.joined", { room: room.name });
@@ -47,18 +47,19 @@ async function readClipboardCode(dialogue: Dialogue): Promise<string | null> {
 }
 
 async function scanJoinCode(dialogue: Dialogue): Promise<string | null> {
-  const scannedCode = new Promise<string>((resolve) => {
-    dialogue.camera.scanQrCodes((content) => {
-      const joinCode = parseJoinCode(content);
-      if (joinCode) resolve(joinCode);
-    });
+  let joinCode: string | null = null;
+  const scanController = new AbortController();
+  dialogue.camera.scanQrCodes((content) => {
+    joinCode ??= parseJoinCode(content);
+    if (joinCode) scanController.abort();
   });
   await sayPrompt(dialogue, "audioMode.join.scan");
 
   const { text: caption } = buildPrompt(dialogue.language, "audioMode.join.scanning");
-  return runWork(
-    dialogue,
-    (signal) => Promise.race([scannedCode, waitForTimeout(QR_SCAN_TIMEOUT_MS, signal).then(() => null)]),
-    caption,
-  );
+  try {
+    await runWork(dialogue, () => waitForTimeout(QR_SCAN_TIMEOUT_MS, scanController.signal), caption);
+    return joinCode;
+  } finally {
+    scanController.abort();
+  }
 }

@@ -3,7 +3,7 @@ import { act, waitFor } from "@testing-library/react-native";
 import {
   collectSpeech,
   prolongSpeech,
-  sayAloud,
+  sayUtterances,
   startAudioMode,
   tapScreen,
   waitForSpeech,
@@ -33,36 +33,36 @@ beforeEach(async () => {
 });
 
 it("asks for the language and starts capturing", async () => {
-  expect(await sayAloud("Listen")).toEqual(["Which language is the speaker using?"]);
-  expect(await sayAloud("Dutch")).toEqual([INSTRUCTION]);
+  expect(await sayUtterances("Listen")).toEqual(["Which language is the speaker using?"]);
+  expect(await sayUtterances("Dutch")).toEqual([INSTRUCTION]);
   expect(fakeDevice.emitPcmBuffer).not.toBeNull();
 });
 
 it("pauses on a tap, speaks the summary and asks whether to continue", async () => {
-  await sayAloud("listen in Dutch");
+  await sayUtterances("listen in Dutch");
 
   expect(await tapScreen()).toEqual(["The budget is approved.", "“continue” or “stop”?"]);
   expect(fakeDevice.emitPcmBuffer).toBeNull();
 });
 
 it("resumes on “continue”", async () => {
-  expect(await sayAloud("listen in Dutch", "continue")).toEqual([INSTRUCTION]);
+  expect(await sayUtterances("listen in Dutch", "continue")).toEqual([INSTRUCTION]);
   expect(fakeDevice.emitPcmBuffer).not.toBeNull();
 });
 
 it("saves on “stop”", async () => {
-  expect(await sayAloud("listen in Dutch", "stop")).toEqual(["Saved to History"]);
+  expect(await sayUtterances("listen in Dutch", "stop")).toEqual(["Saved to History"]);
   expect(stopRequests).toHaveLength(1);
 });
 
 it("says when the session has stopped itself", async () => {
-  await sayAloud("listen in Dutch");
+  await sayUtterances("listen in Dutch");
 
   expect(await collectSpeech(stopListening)).toEqual(["Saved to History"]);
 });
 
 it("saves the session when the user exits Audio mode", async () => {
-  await sayAloud("listen in Dutch", "exit audio mode");
+  await sayUtterances("listen in Dutch", "exit audio mode");
 
   await waitFor(() => expect(stopRequests).toHaveLength(1));
 });
@@ -70,11 +70,11 @@ it("saves the session when the user exits Audio mode", async () => {
 it("says when the session cannot start", async () => {
   mockEndpoint("post", "/listen-sessions", respondWithError("service_unavailable", 503));
 
-  expect(await sayAloud("listen in Dutch")).toEqual(["Tolka is unavailable right now. Try again soon."]);
+  expect(await sayUtterances("listen in Dutch")).toEqual(["Tolka is unavailable right now. Try again soon."]);
 });
 
 it("can be stopped by taps alone while offline", async () => {
-  await sayAloud("listen in Dutch");
+  await sayUtterances("listen in Dutch");
   jest.useFakeTimers({ advanceTimers: true });
   act(() => onlineManager.setOnline(false));
   mockEndpoint("post", "/listen-sessions/:id/stop", respondWithNetworkError());

@@ -14,7 +14,7 @@ import { SpeechInputError, StopRequestedError } from "../dialogue/errors";
 import { askChoice, askLanguage } from "../dialogue/questions";
 import { buildPrompt, type PromptKey, sayPrompt, sayResult, speakResult } from "../dialogue/speaking";
 import { isAppInBackground } from "../dialogue/stepRunner";
-import { chooseByTap } from "../dialogue/tapMenu";
+import { chooseOptionByTap } from "../dialogue/tapMenu";
 import { commitChange, runWork, waitForState } from "../dialogue/waiting";
 
 const STOP_PROMPTS: Record<StopOutcome, PromptKey> = {
@@ -34,7 +34,7 @@ export async function runListen(dialogue: Dialogue, namedLanguage?: LangCode): P
 
     do {
       await sayPrompt(dialogue, "audioMode.listen.started");
-      await captureUntilTap(dialogue);
+      await captureAudioUntilTap(dialogue);
     } while (isSessionLive() && (await summarizeAndAskToContinue(dialogue)));
 
     await sayResult(dialogue, STOP_PROMPTS[await commitChange(dialogue, stopListening)]);
@@ -49,7 +49,7 @@ function isSessionLive(): boolean {
 }
 
 /** Also resolves when the session stops itself. In the background, the session marks a gap and resumes on its own. */
-async function captureUntilTap(dialogue: Dialogue): Promise<void> {
+async function captureAudioUntilTap(dialogue: Dialogue): Promise<void> {
   const caption = buildPrompt(dialogue.language, "audioMode.listen.following").text;
   const hint = buildPrompt(dialogue.language, "audioMode.listen.tapToPause").text;
   do {
@@ -75,7 +75,7 @@ async function summarizeAndAskToContinue(dialogue: Dialogue): Promise<boolean> {
     if (error instanceof StopRequestedError) return false;
     if (!(error instanceof SpeechInputError)) throw error;
     // Capture works offline, so the session goes on unless the user stops it.
-    const option = await chooseByTap(dialogue, [
+    const option = await chooseOptionByTap(dialogue, [
       { label: "audioMode.listen.continue" },
       { label: "audioMode.listen.stop" },
     ]);

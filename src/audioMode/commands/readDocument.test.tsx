@@ -1,5 +1,5 @@
 import { Camera } from "expo-camera";
-import { prolongSpeech, sayAloud, startAudioMode, tapScreen, waitForSpeech } from "../../../test/audioModeUser";
+import { prolongSpeech, sayUtterances, startAudioMode, tapScreen, waitForSpeech } from "../../../test/audioModeUser";
 import { fakeDevice, fakeServices } from "../../../test/fakeDevice";
 import { fakeCamera, takeFakePicture } from "../../../test/fakeExpoCamera";
 import { mockEndpoint, respondWithJson, respondWithNetworkError } from "../../../test/mockServer";
@@ -18,7 +18,7 @@ function mockScan(overrides, method = "post", path = "/scans") {
 }
 
 async function capturePage() {
-  await sayAloud("Read the document, please.");
+  await sayUtterances("Read the document, please.");
   return tapScreen();
 }
 
@@ -28,7 +28,7 @@ beforeEach(async () => {
 });
 
 it("explains how to hold the phone", async () => {
-  expect(await sayAloud("read document")).toEqual([INSTRUCTION]);
+  expect(await sayUtterances("read document")).toEqual([INSTRUCTION]);
 });
 
 it("reads the page after a tap", async () => {
@@ -36,7 +36,7 @@ it("reads the page after a tap", async () => {
 });
 
 it("takes the picture after a countdown", async () => {
-  await sayAloud("read document");
+  await sayUtterances("read document");
 
   await waitForSpeech(NEXT_PAGE_QUESTION);
 
@@ -50,7 +50,7 @@ it.each([
 ])("takes “%s” at the end of a page", async (utterance, expectedSpeech) => {
   await capturePage();
 
-  expect(await sayAloud(utterance)).toEqual(expectedSpeech);
+  expect(await sayUtterances(utterance)).toEqual(expectedSpeech);
 });
 
 it("releases the camera and the picture after a page", async () => {
@@ -116,7 +116,7 @@ it.each([
   const languageRequests = mockScan({}, "post", "/scans/:id/language");
   await capturePage();
 
-  expect(await sayAloud(utterance)).toEqual(PAGE_SPEECH);
+  expect(await sayUtterances(utterance)).toEqual(PAGE_SPEECH);
   expect(languageRequests).toEqual([{ sourceLang }]);
 });
 
@@ -130,7 +130,7 @@ it.each([
   await capturePage();
 
   expect(await tapScreen()).toEqual(["“continue” or “stop”?"]);
-  expect(await sayAloud(utterance)).toEqual(expectedSpeech);
+  expect(await sayUtterances(utterance)).toEqual(expectedSpeech);
 });
 
 it("sends the same picture again after a failed upload", async () => {
@@ -147,14 +147,14 @@ it("explains the camera dialog before it opens", async () => {
   fakeCamera.permission = "undetermined";
   prolongSpeech(explanation);
 
-  expect(await sayAloud("read document")).toEqual([explanation]);
+  expect(await sayUtterances("read document")).toEqual([explanation]);
   expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it("offers the phone's settings when the camera is denied", async () => {
   fakeCamera.permission = "denied";
 
-  const answer = await sayAloud("read document");
+  const answer = await sayUtterances("read document");
   await tapScreen();
 
   expect(answer).toEqual([expect.stringMatching(/^The camera is off for Tolka/)]);

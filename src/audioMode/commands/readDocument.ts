@@ -109,12 +109,12 @@ async function waitForScan(
     const { scan, error } = jobState;
     if (scan && scan.status !== "failed" && isReady(scan)) return scan;
 
-    if (error) await retryAfterTap(dialogue, job, error);
+    if (error) await retryScanAfterTap(dialogue, job, error);
     else await runWork(dialogue, (signal) => waitForState(job.store, (state) => state !== jobState, signal), caption);
   }
 }
 
-async function retryAfterTap(dialogue: Dialogue, job: ScanJob, error: unknown): Promise<void> {
+async function retryScanAfterTap(dialogue: Dialogue, job: ScanJob, error: unknown): Promise<void> {
   if (!(await offerRetry(dialogue, error))) throw new StopRequestedError();
   void job.runScan();
 }

@@ -1,4 +1,4 @@
-import { sayAloud, startAudioMode, tapScreen } from "../../../test/audioModeUser";
+import { sayUtterances, startAudioMode, tapScreen } from "../../../test/audioModeUser";
 import { FakeRoomServer, refuseSendWith } from "../../../test/fakeRoomServer";
 import { mockEndpoint, respondWithError } from "../../../test/mockServer";
 
@@ -12,34 +12,34 @@ beforeEach(async () => {
 });
 
 it("names the room, reads the text back and sends it after “yes”", async () => {
-  expect(await sayAloud("Reply")).toEqual(["What is your message to Family?"]);
-  expect(await sayAloud(MESSAGE)).toEqual(["Your message is:", MESSAGE, "Shall I send it?"]);
-  expect(await sayAloud("Yes, please.")).toEqual(["Sent."]);
+  expect(await sayUtterances("Reply")).toEqual(["What is your message to Family?"]);
+  expect(await sayUtterances(MESSAGE)).toEqual(["Your message is:", MESSAGE, "Shall I send it?"]);
+  expect(await sayUtterances("Yes, please.")).toEqual(["Sent."]);
   expect(server.sendEvents).toMatchObject([{ text: MESSAGE }]);
 });
 
 it("sends nothing after “no”", async () => {
-  expect(await sayAloud("reply", MESSAGE, "No, thanks")).toEqual(["Not sent."]);
+  expect(await sayUtterances("reply", MESSAGE, "No, thanks")).toEqual(["Not sent."]);
   expect(server.sendEvents).toEqual([]);
 });
 
 it("says when the message is still waiting for the server", async () => {
   server.handleSend = () => {};
 
-  expect(await sayAloud("reply", MESSAGE, "send")).toEqual(["Your message is not sent yet. I’ll keep trying."]);
+  expect(await sayUtterances("reply", MESSAGE, "send")).toEqual(["Your message is not sent yet. I’ll keep trying."]);
 });
 
 it("says when the user was removed from the room", async () => {
-  await sayAloud("reply", MESSAGE);
+  await sayUtterances("reply", MESSAGE);
   Object.assign(server, { isMember: false, handleSend: refuseSendWith("not_a_member") });
 
-  expect(await sayAloud("yes")).toEqual(["You are no longer a member"]);
+  expect(await sayUtterances("yes")).toEqual(["You are no longer a member"]);
 });
 
 it("keeps the dictated text through an outage of the speech server", async () => {
-  await sayAloud("reply", MESSAGE);
+  await sayUtterances("reply", MESSAGE);
   mockEndpoint("post", "/transcriptions", respondWithError("engine_unavailable", 503));
 
   expect(await tapScreen()).toEqual(["Speech recognition is unavailable right now.", "Tap to try again."]);
-  expect(await sayAloud("yes")).toEqual(["Sent."]);
+  expect(await sayUtterances("yes")).toEqual(["Sent."]);
 });

@@ -30,7 +30,7 @@ export function enterRoom(dialogue: Dialogue, room: Room): Promise<PassageOutcom
 }
 
 /** A failed request only leaves the message unread, which must not interrupt the reading. */
-export function markSpoken(message: SpokenMessage): Promise<void> {
+export function markMessageRead(message: SpokenMessage): Promise<void> {
   return markRead(message).catch(() => {});
 }
 
@@ -43,7 +43,7 @@ export async function readUnreadMessages(dialogue: Dialogue, roomId: string, aft
     passages: buildMessagePassages(dialogue, message),
     onSpoken(): void {
       // A mark covers all earlier messages, so nothing after a skipped message is marked.
-      if (index === markRequests.length) markRequests.push(markSpoken(message));
+      if (index === markRequests.length) markRequests.push(markMessageRead(message));
     },
   }));
   await readItems(dialogue, async (index) => items[index]);

@@ -1,4 +1,4 @@
-import { getSpeechLanguage, sayAloud, startAudioMode, tapScreen } from "../../../test/audioModeUser";
+import { getSpeechLanguage, sayUtterances, startAudioMode, tapScreen } from "../../../test/audioModeUser";
 import { mockTranslation } from "../../../test/interactions";
 import { mockEndpoint, respondWithError } from "../../../test/mockServer";
 
@@ -14,29 +14,29 @@ beforeEach(async () => {
 });
 
 it("asks for the language and the text, then speaks the translation and its note", async () => {
-  expect(await sayAloud("translate")).toEqual(["Into which language?"]);
-  expect(await sayAloud("German.")).toEqual(["What should I translate?"]);
-  expect(await sayAloud("It's raining cats and dogs.")).toEqual(["Es regnet stark.", "Eine Redewendung."]);
+  expect(await sayUtterances("translate")).toEqual(["Into which language?"]);
+  expect(await sayUtterances("German.")).toEqual(["What should I translate?"]);
+  expect(await sayUtterances("It's raining cats and dogs.")).toEqual(["Es regnet stark.", "Eine Redewendung."]);
   expect(getSpeechLanguage("Es regnet stark.")).toBe("de");
 });
 
 it("takes the language from the command", async () => {
-  expect(await sayAloud("Translate to German")).toEqual(["What should I translate?"]);
+  expect(await sayUtterances("Translate to German")).toEqual(["What should I translate?"]);
 });
 
 it.each(["Where is the bus stop?", "I need help", "I would like to cancel.", "Slower, please."])(
   "translates “%s” instead of obeying it",
   async (text) => {
-    await sayAloud("translate to German", text);
+    await sayUtterances("translate to German", text);
 
     expect(turnRequests).toMatchObject([{ text, sourceLang: "en", targetLang: "de" }]);
   },
 );
 
 it("asks for the source language when the target is the home language", async () => {
-  const question = await sayAloud("translate to English");
+  const question = await sayUtterances("translate to English");
 
-  await sayAloud("Polish", "Dzień dobry");
+  await sayUtterances("Polish", "Dzień dobry");
 
   expect(question).toEqual(["From which language?"]);
   expect(turnRequests).toMatchObject([{ sourceLang: "pl", targetLang: "en" }]);
@@ -46,7 +46,7 @@ it.each([
   ["translate from Polish to German", "pl", "de"],
   ["translate from Polish", "pl", "en"],
 ])("takes the direction from “%s”", async (command, sourceLang, targetLang) => {
-  await sayAloud(command, "Dzień dobry");
+  await sayUtterances(command, "Dzień dobry");
 
   expect(turnRequests).toMatchObject([{ sourceLang, targetLang }]);
 });
@@ -55,14 +55,14 @@ describe("when translation fails", () => {
   beforeEach(() => void mockEndpoint("post", "/utterances", respondWithError("engine_unavailable", 503)));
 
   it("says why", async () => {
-    expect(await sayAloud("translate to German", "Hello")).toEqual([
+    expect(await sayUtterances("translate to German", "Hello")).toEqual([
       "Translation is unavailable right now",
       "Tap to try again.",
     ]);
   });
 
   it("translates the same words on a tap", async () => {
-    await sayAloud("translate to German", "Hello");
+    await sayUtterances("translate to German", "Hello");
     mockTranslation({ translatedText: "Hallo" });
 
     expect(await tapScreen()).toEqual(["Hallo"]);

@@ -6,7 +6,7 @@ import { runControlCommand } from "./controls";
 import type { Dialogue } from "./dialogue";
 import { SpeechInputError } from "./errors";
 import { hearUtterance, requireSpeechInput } from "./hearing";
-import { buildPrompt, type PromptKey, type PromptValues, sayPrompt, speakPassage } from "./speaking";
+import { buildPrompt, type PromptKey, type PromptValues, sayPrompt, speakQuestion } from "./speaking";
 import { offerRetry } from "./tapMenu";
 import { waitForTap } from "./waiting";
 
@@ -85,7 +85,7 @@ async function hearAnswer(dialogue: Dialogue, question: Question): Promise<strin
   while (true) {
     try {
       await requireSpeechInput(dialogue);
-      await speakPassage(dialogue, buildPrompt(promptLanguage, prompt, values));
+      await speakQuestion(dialogue, buildPrompt(promptLanguage, prompt, values));
       const text = await hearUtterance(dialogue, kind, dictationLanguage ?? dialogue.language);
       if (text) return text;
       await waitUntilReady(dialogue);

@@ -17,12 +17,10 @@ export async function readItems(
   let index = 0;
   for (let item = await loadItem(index); item; item = await loadItem(index)) {
     passagesByIndex[index] = item.passages;
-    if ((await speakResult(dialogue, item.passages)) === "completed") {
-      item.onSpoken?.();
-      index += 1;
-    } else {
-      index = Math.max(0, index + (await askIndexOffset(dialogue)));
-    }
+    const outcome = await speakResult(dialogue, item.passages);
+    if (outcome === "completed") item.onSpoken?.();
+    const indexOffset = outcome === "completed" || outcome === "displayed" ? 1 : await askIndexOffset(dialogue);
+    index = Math.max(0, index + indexOffset);
   }
   if (passagesByIndex.length > 0) dialogue.lastPassages = passagesByIndex.flat();
 }

@@ -1,4 +1,4 @@
-import { getSpeechLanguage, isTextShown, sayAloud, startAudioMode } from "../../../test/audioModeUser";
+import { getSpeechLanguage, isTextShown, sayUtterances, startAudioMode } from "../../../test/audioModeUser";
 import { buildVoice, fakeDevice, fakeServices } from "../../../test/fakeDevice";
 import { mockTranslation } from "../../../test/interactions";
 import { buildPrompt } from "./speaking";
@@ -30,14 +30,14 @@ it("explains in English how to install a missing voice", async () => {
 it("holds the dialogue in English when the home language has no voice", async () => {
   await startAudioMode({ homeLanguage: "hy" });
 
-  expect(await sayAloud("translate")).toEqual(["Into which language?"]);
+  expect(await sayUtterances("translate")).toEqual(["Into which language?"]);
 });
 
 it("shows a translation that it has no voice for, and says so", async () => {
   mockTranslation({ translatedText: "Labdien", targetLang: "lv" });
   await startAudioMode();
 
-  const answer = await sayAloud("translate to Latvian", "Good day");
+  const answer = await sayUtterances("translate to Latvian", "Good day");
 
   expect(answer).toEqual(["This phone has no Latvian voice, so the text is on the screen. Tap to continue."]);
   expect(isTextShown("Labdien")).toBe(true);
@@ -47,7 +47,7 @@ it("says when the speech engine fails", async () => {
   await startAudioMode();
   fakeServices.speech.speak.mockImplementationOnce((_, { onError }) => onError());
 
-  expect(await sayAloud("translate")).toEqual([
+  expect(await sayUtterances("translate")).toEqual([
     "I couldn’t speak that, so the text is on the screen. Tap to continue.",
   ]);
 });

@@ -15,8 +15,8 @@ import { waitForTap } from "./waiting";
 
 export type PromptKey = ParseKeys;
 export type PromptValues = Record<string, string | number>;
-/** "interrupted" means by the user; "unheard" means that the device did not speak it to its end. */
-export type PassageOutcome = "completed" | "interrupted" | "unheard";
+/** "interrupted": by a tap. "preempted": by the system, as for a call. "displayed": nothing could speak it. */
+export type PassageOutcome = "completed" | "interrupted" | "preempted" | "displayed";
 
 /** Android reports no end of an announcement, so its duration is estimated for a screen reader's default speed. */
 const ANNOUNCEMENT_MS_PER_CHARACTER = 75;
@@ -28,6 +28,13 @@ export function buildPrompt(language: LangCode, key: PromptKey, values?: PromptV
 /** Speaks guidance, which "repeat" does not bring back. */
 export function sayPrompt(dialogue: Dialogue, key: PromptKey, values?: PromptValues): Promise<PassageOutcome> {
   return speakPassage(dialogue, buildPrompt(dialogue.language, key, values));
+}
+
+/** Repeats `question` after a return from the background, because the microphone opens next. */
+export async function speakQuestion(dialogue: Dialogue, question: Passage): Promise<void> {
+  do {
+    await speakPassage(dialogue, question);
+  } while (isAppInBackground());
 }
 
 /** Speaks the outcome of a command, which "repeat" brings back. */
@@ -54,21 +61,21 @@ export async function speakResult(dialogue: Dialogue, passages: Passage[]): Prom
 export async function speakPassage(dialogue: Dialogue, passage: Passage): Promise<PassageOutcome> {
   const texts = { title: passage.title, caption: passage.text, captionLanguage: passage.language };
   const outcome = await dialogue.runStep({ state: "speaking", ...texts }, async (tapSignal) => {
-    const speechOutcome = await speakOrAnnounce(dialogue, passage, tapSignal);
+    const speechOutcome = await outputPassage(dialogue, passage, tapSignal);
     const wasTapped = tapSignal.aborted && !isAppInBackground();
-    return speechOutcome === "interrupted" && !wasTapped ? "unheard" : speechOutcome;
+    return speechOutcome === "interrupted" && !wasTapped ? "preempted" : speechOutcome;
   });
-  if (outcome === "unheard" || !isSpeechFailure(outcome)) return outcome;
+  if (outcome === "preempted" || !isSpeechFailure(outcome)) return outcome;
 
   void notificationAsync(NotificationFeedbackType.Warning);
   const language = getTranslator(dialogue.language)(`languages.${passage.language}`);
   const notice = buildPrompt(dialogue.language, `audioMode.unspoken.${outcome}`, { language });
-  await dialogue.runStep({ state: "speaking", ...texts }, (tapSignal) => speakOrAnnounce(dialogue, notice, tapSignal));
+  await dialogue.runStep({ state: "speaking", ...texts }, (tapSignal) => outputPassage(dialogue, notice, tapSignal));
   await waitForTap(dialogue, { state: "waiting", ...texts });
-  return "unheard";
+  return "displayed";
 }
 
-async function speakOrAnnounce(dialogue: Dialogue, passage: Passage, signal: AbortSignal): Promise<SpeechOutcome> {
+async function outputPassage(dialogue: Dialogue, passage: Passage, signal: AbortSignal): Promise<SpeechOutcome> {
   const outcome = await speakText(passage, signal);
   const canAnnounce = useScreenReader.getState().isEnabled && passage.language === dialogue.language;
   if (!isSpeechFailure(outcome) || !canAnnounce) return outcome;

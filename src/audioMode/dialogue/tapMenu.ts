@@ -22,7 +22,7 @@ export async function offerRetry(dialogue: Dialogue, error: unknown): Promise<bo
 }
 
 /** A menu that needs no microphone. Resolves to null when no option is picked. */
-export async function chooseByTap<Option extends { label: PromptKey }>(
+export async function chooseOptionByTap<Option extends { label: PromptKey }>(
   dialogue: Dialogue,
   options: Option[],
 ): Promise<Option | null> {
