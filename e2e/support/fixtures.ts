@@ -15,7 +15,7 @@ type Fixtures = {
   t: TFunction;
   speech: string[];
   announcements: string[];
-  /** Saves a screenshot of the current state, and fails on an axe violation or a small touch target. */
+  /** Saves a screenshot of the current state, and fails on an axe violation, a small touch target or a broken word. */
   checkScreen: (name: string) => Promise<void>;
 };
 

@@ -18,10 +18,12 @@ import { SwitchRow } from "../ui/SwitchRow";
 import { Text } from "../ui/Text";
 import { TextField } from "../ui/TextField";
 import { spacing } from "../ui/theme";
+import { useIsNarrowLayout } from "../ui/useIsNarrowLayout";
 
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation();
   const homeLanguage = useInterfaceLanguage();
+  const isNarrowLayout = useIsNarrowLayout();
   const isScreenReaderEnabled = useScreenReader((screenReader) => screenReader.isEnabled);
   const [displayName, setDisplayName] = useState("");
   const [audioMode, setAudioMode] = useState(false);
@@ -39,7 +41,7 @@ export function ProfileSetupScreen(): ReactNode {
       <SwitchRow
         label={t("profileSetup.audioMode")}
         description={t("profileSetup.audioModeDescription")}
-        leading={<IconBadge icon={EarIcon} />}
+        leading={!isNarrowLayout && <IconBadge icon={EarIcon} />}
         isOn={audioMode}
         onChange={setAudioMode}
         style={styles.audioModeRow}

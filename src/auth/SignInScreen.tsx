@@ -13,23 +13,25 @@ import { ScrollContent } from "../ui/ScrollContent";
 import { Text } from "../ui/Text";
 import { TextField } from "../ui/TextField";
 import { spacing } from "../ui/theme";
+import { useIsNarrowLayout } from "../ui/useIsNarrowLayout";
 import { requestSignInCode } from "./api";
 import { Greetings } from "./Greetings";
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
+  const isNarrowLayout = useIsNarrowLayout();
 
   return (
     <Screen footer={<EmailForm />}>
       <ScrollContent>
-        <View style={styles.logo}>
-          <Logo size={96} />
+        <View style={isNarrowLayout ? styles.smallLogo : styles.logo}>
+          <Logo size={isNarrowLayout ? 56 : 96} />
         </View>
         <Text role="heading" variant="display">
           {t("signIn.title")}
         </Text>
         <Text color="textSecondary">{t("signIn.description")}</Text>
-        <Greetings />
+        {!isNarrowLayout && <Greetings />}
       </ScrollContent>
     </Screen>
   );
@@ -79,6 +81,7 @@ function EmailForm(): ReactNode {
 
 const styles = StyleSheet.create({
   logo: { paddingTop: "12%", paddingBottom: spacing.md },
+  smallLogo: { paddingTop: spacing.xl },
   submitButton: { marginVertical: spacing.xs },
   footnote: { textAlign: "center" },
 });

@@ -11,11 +11,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTotalUnreadCount } from "../rooms/useRooms";
 import { Button } from "../ui/Button";
+import { IconButton } from "../ui/IconButton";
 import { Logo } from "../ui/Logo";
 import { Screen } from "../ui/Screen";
 import { ScrollContent } from "../ui/ScrollContent";
 import { Text } from "../ui/Text";
-import { spacing } from "../ui/theme";
+import { MIN_TARGET_SIZE, spacing } from "../ui/theme";
 import { useIsNarrowLayout } from "../ui/useIsNarrowLayout";
 import { HomeTile } from "./HomeTile";
 
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactNode {
 
 function HomeHeader(): ReactNode {
   const { t } = useTranslation();
+  const HistoryButton = useIsNarrowLayout() ? IconButton : Button;
 
   return (
     <View style={styles.header}>
@@ -65,12 +67,12 @@ function HomeHeader(): ReactNode {
       <Text role="heading" variant="title" language="en" style={styles.appName}>
         Tolka
       </Text>
-      <Button
+      <HistoryButton
         label={t("home.history")}
         icon={ClockCounterClockwiseIcon}
         iconWeight="bold"
         tone="neutral"
-        variant="compact"
+        style={styles.historyButton}
         onPress={() => router.navigate("/history")}
       />
     </View>
@@ -80,12 +82,12 @@ function HomeHeader(): ReactNode {
 const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
   appName: { flexGrow: 1 },
+  historyButton: { minHeight: MIN_TARGET_SIZE },
   tiles: { flexGrow: 1, flexDirection: "row", flexWrap: "wrap", alignContent: "stretch", gap: spacing.md },
 });

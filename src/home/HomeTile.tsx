@@ -20,6 +20,9 @@ type Props = {
   isFullWidth: boolean;
 };
 
+/** Keeps a one-word title on one line. */
+const MAX_TITLE_FONT_SCALE = 1.7;
+
 export function HomeTile({ title, description, href, icon, tone, unreadCount = 0, isFullWidth }: Props): ReactNode {
   const styles = useStyles();
   const hasUnread = unreadCount > 0;
@@ -32,16 +35,20 @@ export function HomeTile({ title, description, href, icon, tone, unreadCount = 0
       onPress={() => router.navigate(href)}
       style={[styles.tile, isFullWidth && styles.fullWidthTile]}
     >
-      <IconBadge icon={icon} tone={tone} />
-      <View style={styles.texts}>
-        <Text variant="heading">{title}</Text>
+      <IconBadge icon={icon} tone={tone} size={isFullWidth ? 48 : 56} />
+      <View style={isFullWidth && styles.fullWidthTexts}>
+        <Text variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          {title}
+        </Text>
         <Text variant="small" color="textSecondary">
           {description}
         </Text>
       </View>
-      <View style={styles.badge}>
-        <CountBadge count={unreadCount} />
-      </View>
+      {hasUnread && (
+        <View style={!isFullWidth && styles.cornerBadge}>
+          <CountBadge count={unreadCount} />
+        </View>
+      )}
     </Pressable>
   );
 }
@@ -55,14 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  fullWidthTile: {
-    flexBasis: "100%",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    alignContent: "center",
-    justifyContent: "flex-start",
-  },
-  texts: { flexShrink: 1 },
-  badge: { position: "absolute", top: spacing.lg, right: spacing.lg },
+  fullWidthTile: { flexBasis: "100%", flexDirection: "row", alignItems: "center" },
+  fullWidthTexts: { flex: 1 },
+  cornerBadge: { position: "absolute", top: spacing.lg, right: spacing.lg },
 }));

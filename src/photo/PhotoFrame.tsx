@@ -23,5 +23,5 @@ const styles = StyleSheet.create({
     backgroundColor: "black",
   },
   // The scale moves the blur's faded edges outside the frame.
-  backdrop: { ...StyleSheet.absoluteFill, transform: [{ scale: 1.3 }] },
+  backdrop: { ...StyleSheet.absoluteFill, opacity: 0.35, transform: [{ scale: 1.3 }] },
 });

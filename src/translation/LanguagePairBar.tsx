@@ -42,4 +42,7 @@ export function LanguagePairBar({ pair, onChange, onSwap }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ equalWidth: { flex: 1 }, contentWidth: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 2 },
+});

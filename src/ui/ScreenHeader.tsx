@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { BackButton } from "./BackButton";
 import { Text } from "./Text";
 import { MAX_TOOLBAR_FONT_SCALE, spacing } from "./theme";
+import { useIsNarrowLayout } from "./useIsNarrowLayout";
 
 type Props = { title?: string; subtitle?: string; children?: ReactNode };
 
@@ -10,8 +11,10 @@ const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: MAX_TOOLBAR_FONT_
 
 /** Back button, title, and the screen's secondary actions as `children`. */
 export function ScreenHeader({ title, subtitle, children }: Props): ReactNode {
+  const isNarrowLayout = useIsNarrowLayout();
+
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isNarrowLayout && styles.narrowHeader]}>
       <BackButton />
       <View style={styles.titles}>
         {title ? (
@@ -38,5 +41,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  narrowHeader: { gap: spacing.sm, paddingVertical: spacing.sm },
   titles: { flex: 1 },
 });

@@ -4,13 +4,15 @@ import { getCardSurface } from "./Card";
 import { Pressable } from "./Pressable";
 import type { SelectOption } from "./Select";
 import { Text } from "./Text";
-import { MAX_TOOLBAR_FONT_SCALE, radius, spacing } from "./theme";
+import { MAX_TOOLBAR_FONT_SCALE, radius } from "./theme";
+import { useIsNarrowLayout } from "./useIsNarrowLayout";
 import { createThemedStyles } from "./useTheme";
 
 type Props<Value extends string> = { value: Value; options: SelectOption<Value>[]; onChange: (value: Value) => void };
 
 export function SegmentedControl<Value extends string>({ value, options, onChange }: Props<Value>): ReactNode {
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
 
   return (
     <View role="tablist" style={styles.control}>
@@ -25,6 +27,7 @@ export function SegmentedControl<Value extends string>({ value, options, onChang
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             <Text
+              variant={isNarrowLayout ? "small" : "body"}
               weight="bold"
               color={isSelected ? "onPrimary" : "textSecondary"}
               language={option.language}
@@ -52,7 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: "20%",
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderRadius: radius.sheet,
   },
   selectedSegment: { backgroundColor: colors.primary },
