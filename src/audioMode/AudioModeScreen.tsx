@@ -84,7 +84,8 @@ export function AudioModeScreen(): ReactNode {
               {view.title ?? t(`audioMode.states.${state}.title`)}
             </Text>
             <Text
-              variant="translation"
+              variant={isNarrowLayout ? "heading" : "translation"}
+              weight="semibold"
               color={foreground}
               language={view.captionLanguage}
               numberOfLines={state === "speaking" ? MAX_SPOKEN_CAPTION_LINES : undefined}

@@ -44,11 +44,9 @@ export function HomeTile({ title, description, href, icon, tone, unreadCount = 0
           {description}
         </Text>
       </View>
-      {hasUnread && (
-        <View style={!isFullWidth && styles.cornerBadge}>
-          <CountBadge count={unreadCount} />
-        </View>
-      )}
+      <View style={styles.badge}>
+        <CountBadge count={unreadCount} />
+      </View>
     </Pressable>
   );
 }
@@ -64,5 +62,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   fullWidthTile: { flexBasis: "100%", flexDirection: "row", alignItems: "center" },
   fullWidthTexts: { flex: 1 },
-  cornerBadge: { position: "absolute", top: spacing.lg, right: spacing.lg },
+  badge: { position: "absolute", top: spacing.lg, right: spacing.lg },
 }));

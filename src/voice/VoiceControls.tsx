@@ -6,6 +6,7 @@ import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { isValidLength, MAX_TEXT_LENGTH } from "../api/limits";
 import { useIsMicrophoneBlocked, useIsMicrophoneDenied } from "../audio/microphonePermission";
 import { LanguagePairBar } from "../translation/LanguagePairBar";
@@ -14,14 +15,21 @@ import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { spacing } from "../ui/theme";
 import { showToast } from "../ui/toast";
+import { useIsNarrowLayout } from "../ui/useIsNarrowLayout";
 import type { VoiceTranslation } from "./useVoiceTranslation";
 
 type Props = { voice: VoiceTranslation };
 
 export function VoiceControls({ voice }: Props): ReactNode {
+  const isNarrowLayout = useIsNarrowLayout();
+  // On a small screen, the keyboard and the language bar together would leave the editor two lines.
+  const isLanguageBarHidden = useKeyboardState(({ isVisible }) => isVisible) && isNarrowLayout;
+
   return (
     <>
-      <LanguagePairBar pair={voice.pair} onChange={voice.changePair} onSwap={voice.swapPair} />
+      {!isLanguageBarHidden && (
+        <LanguagePairBar pair={voice.pair} onChange={voice.changePair} onSwap={voice.swapPair} />
+      )}
       {voice.view.type === "editor" && !voice.recording.isRecording ? (
         <EditorControls voice={voice} text={voice.view.text} />
       ) : (

@@ -1,6 +1,7 @@
 import { MicrophoneIcon } from "phosphor-react-native/src/icons/Microphone";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import type { Utterance } from "../api/types";
 import { useIsMicrophoneDenied } from "../audio/microphonePermission";
 import { isSpeechFailure, useSpeech } from "../audio/useSpeech";
@@ -26,6 +27,7 @@ export function VoiceScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useInterfaceLanguage();
   const isMicrophoneDenied = useIsMicrophoneDenied();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const speech = useSpeech();
   const [fullScreenUtterance, setFullScreenUtterance] = useState<Utterance | null>(null);
   const voice = useVoiceTranslation(speakTranslation);
@@ -78,7 +80,7 @@ export function VoiceScreen(): ReactNode {
         <EmptyState icon={MicrophoneIcon} title={t("voice.emptyTitle")} description={t("voice.emptyDescription")} />
       ) : (
         <ScrollContent>
-          {isMicrophoneDenied && <MicrophoneDeniedCard />}
+          {isMicrophoneDenied && !isKeyboardVisible && <MicrophoneDeniedCard />}
           {renderContent()}
         </ScrollContent>
       )}
