@@ -35,7 +35,7 @@ export function SpeakerPanel({ speaker, conversation, onType }: Props & { onType
 
   // Scrolling to the end would hide the first words of an entry that is taller than the panel.
   function scrollToEntry({ nativeEvent }: LayoutChangeEvent): void {
-    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - spacing.md, animated: false });
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - spacing.sm, animated: false });
   }
 
   return (

@@ -1,7 +1,6 @@
 import { UserMinusIcon } from "phosphor-react-native/src/icons/UserMinus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useAnnouncement } from "../../audio/useAnnouncement";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
@@ -22,7 +21,7 @@ export function FormerMemberState({ roomId }: { roomId: string }): ReactNode {
   return (
     <EmptyState icon={UserMinusIcon} tone="error" title={title} description={t("rooms.chat.formerMemberDescription")}>
       {unsentText ? (
-        <Card style={styles.card}>
+        <Card>
           <SectionLabel>{t("rooms.chat.failed")}</SectionLabel>
           <Text>{unsentText}</Text>
           <Button label={t("common.copy")} tone="neutral" variant="compact" onPress={() => copyText(unsentText)} />
@@ -31,5 +30,3 @@ export function FormerMemberState({ roomId }: { roomId: string }): ReactNode {
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({ card: { alignSelf: "stretch" } });
