@@ -32,3 +32,16 @@ test("unknown link", async ({ page, t, checkScreen }) => {
   await expect(page.getByText(t("notFound.title"))).toBeVisible();
   await checkScreen("not-found");
 });
+
+test("unreadable token", async ({ page, t, checkScreen }) => {
+  await page.addInitScript(() => {
+    const readItem = localStorage.getItem.bind(localStorage);
+    Storage.prototype.getItem = (key) => {
+      if (key === "tolka.token") throw new Error("the keychain is locked");
+      return readItem(key);
+    };
+  });
+  await page.goto("/");
+  await expect(getButton(page, t("common.retry"))).toBeVisible();
+  await checkScreen("startup-error");
+});

@@ -20,14 +20,14 @@ beforeEach(async () => {
 
 afterEach(() => stopRoomSync());
 
-function goOffline() {
+function disconnectNetwork() {
   onlineManager.setOnline(false);
   mockEndpoint("get", "/*", respondWithNetworkError());
   mockEndpoint("post", "/*", respondWithNetworkError());
 }
 
 it("lists the cached rooms while offline", async () => {
-  goOffline();
+  disconnectNetwork();
 
   await expect(listRooms()).resolves.toMatchObject([{ name: "Family" }]);
 });
@@ -37,7 +37,7 @@ it("reports a confirmed message as sent", async () => {
 });
 
 it("reports a message as pending while offline", async () => {
-  goOffline();
+  disconnectNetwork();
 
   await expect(sendMessage(ROOM_ID, "Hello")).resolves.toBe("pending");
 });
@@ -68,7 +68,7 @@ it("returns cached unread messages while offline", async () => {
   server.addMessage();
   await getRecentMessages(ROOM_ID, 1);
 
-  goOffline();
+  disconnectNetwork();
 
   await expect(getUnreadMessages(ROOM_ID)).resolves.toMatchObject([{ content: { text: "Message 1" } }]);
 });
@@ -77,7 +77,7 @@ describe("reading offline", () => {
   async function markSecondOfThreeOffline() {
     server.messages = buildMessages(3);
     await Promise.all([listRooms(), getRecentMessages(ROOM_ID, 1)]);
-    goOffline();
+    disconnectNetwork();
     await markRead(buildMessage(2));
   }
 

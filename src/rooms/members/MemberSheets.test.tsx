@@ -5,7 +5,7 @@ import { buildMember, ROOM_ID } from "../../../test/roomFactories";
 
 const ROOM_PATH = `/rooms/${ROOM_ID}`;
 
-async function pressAndWait(name) {
+async function pressButtonAndWait(name) {
   fireEvent.press(screen.getByRole("button", { name }));
   await waitForRequests();
 }
@@ -14,7 +14,7 @@ async function renderMemberList() {
   const server = await renderRoom([]);
   mockEndpoint("get", `${ROOM_PATH}/members`, respondWithJson([buildMember("Sanne", { role: "owner" })]));
   mockEndpoint("get", `${ROOM_PATH}/removed-members`, respondWithJson([buildMember("Olena")]));
-  await pressAndWait("Members");
+  await pressButtonAndWait("Members");
   return server;
 }
 
@@ -22,7 +22,7 @@ it("allows a removed person back", async () => {
   await renderMemberList();
   mockEndpoint("delete", `${ROOM_PATH}/removed-members/user-olena`, respondWithNoContent());
 
-  await pressAndWait(/Allow back/);
+  await pressButtonAndWait(/Allow back/);
 
   expect(screen.getByText("Olena can join again with the room code")).toBeOnTheScreen();
 });
@@ -30,10 +30,10 @@ it("allows a removed person back", async () => {
 it("returns to the room list after deleting the room", async () => {
   const server = await renderMemberList();
   mockEndpoint("delete", ROOM_PATH, respondWithNoContent());
-  await pressAndWait("Delete room");
+  await pressButtonAndWait("Delete room");
   server.isMember = false;
 
-  await pressAndWait("Delete room");
+  await pressButtonAndWait("Delete room");
 
   expect(screen.getByText("No rooms yet")).toBeOnTheScreen();
 });
@@ -41,9 +41,9 @@ it("returns to the room list after deleting the room", async () => {
 it("keeps the confirmation open with the cause when deleting fails", async () => {
   await renderMemberList();
   mockEndpoint("delete", ROOM_PATH, respondWithError("server_error", 500));
-  await pressAndWait("Delete room");
+  await pressButtonAndWait("Delete room");
 
-  await pressAndWait("Delete room");
+  await pressButtonAndWait("Delete room");
 
   expect(screen.getByText("Something went wrong on our side")).toBeOnTheScreen();
 });
