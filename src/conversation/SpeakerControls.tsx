@@ -2,7 +2,7 @@ import { KeyboardIcon } from "phosphor-react-native/src/icons/Keyboard";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useIsMicrophoneBlocked } from "../audio/microphonePermission";
+import { useIsMicrophoneBlocked, useIsMicrophoneDenied } from "../audio/microphonePermission";
 import { getTranslator, i18n } from "../i18n/i18n";
 import { NATIVE_LANGUAGE_NAMES } from "../i18n/languages";
 import { NATIVE_LANGUAGE_OPTIONS } from "../translation/languageOptions";
@@ -31,6 +31,7 @@ const NARROW_TALK_BUTTON_SIZE = 64;
 export function SpeakerControls(props: Props): ReactNode {
   const { speaker, conversation, onToggleLanguageList, onType } = props;
   const styles = useStyles();
+  const isMicrophoneDenied = useIsMicrophoneDenied();
   const isMicrophoneBlocked = useIsMicrophoneBlocked();
   const isNarrowLayout = useIsNarrowLayout();
   const language = conversation.languages[speaker];
@@ -64,16 +65,18 @@ export function SpeakerControls(props: Props): ReactNode {
   return (
     <View style={styles.controls}>
       <SpeakerLanguagePicker {...props} />
-      {isMicrophoneBlocked ? (
+      {isMicrophoneDenied && (
         <IconButton
           label={getButtonLabel("translation.type", t("conversation.typeInOwnLanguage"))}
           icon={KeyboardIcon}
           tone={tone}
-          size={size}
+          size={isMicrophoneBlocked ? size : undefined}
           disabled={isWaiting}
           onPress={onType}
+          style={styles.typeButton}
         />
-      ) : (
+      )}
+      {!isMicrophoneBlocked && (
         <TalkButton
           label={getButtonLabel("talk.speak", t("conversation.speakOwnLanguage"))}
           instructionLanguage={language}
@@ -83,7 +86,7 @@ export function SpeakerControls(props: Props): ReactNode {
           disabled={isWaiting}
           onStart={startTalking}
           onStop={conversation.recording.stopRecording}
-          renderInstruction={isNarrowLayout ? undefined : renderInstruction}
+          renderInstruction={isNarrowLayout || isMicrophoneDenied ? undefined : renderInstruction}
         />
       )}
     </View>
@@ -140,5 +143,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.background,
   },
+  typeButton: { marginLeft: "auto" },
   instruction: { flex: 1, minWidth: 72, textAlign: "right" },
 }));
