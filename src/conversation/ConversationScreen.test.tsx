@@ -7,6 +7,8 @@ import { useLanguagePairs } from "../translation/languagePairs";
 
 const SPEAK_VIETNAMESE = "Speak: Vietnamese";
 
+// On real timers, the level meter sets state outside `act`.
+beforeEach(() => void jest.useFakeTimers());
 beforeEach(() => useLanguagePairs.setState({ conversation: { A: "en", B: "vi" } }));
 
 it("translates the second speaker into the first speaker's language", async () => {

@@ -9,6 +9,9 @@ import { queryClient } from "../api/queryClient";
 
 const TRANSLATION = "¿Dónde está la estación?";
 
+// On real timers, the level meter sets state outside `act`.
+beforeEach(() => void jest.useFakeTimers());
+
 async function translateText(text = "Where is the station?") {
   await renderSignedInApp("/voice");
   await pressButton("Type");
@@ -46,7 +49,6 @@ it("shows the text large, with a haptic, when the device has no voice", async ()
 });
 
 it("says that it is working when the server is slow", async () => {
-  jest.useFakeTimers({ advanceTimers: true });
   mockEndpoint("post", "/utterances", () => new Promise(() => {}));
 
   await translateText();
