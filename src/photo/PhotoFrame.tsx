@@ -8,7 +8,9 @@ type Props = ViewProps & { imageUri?: string | null };
 export function PhotoFrame({ imageUri, children, ...props }: Props): ReactNode {
   return (
     <View style={styles.frame} {...props}>
-      {imageUri ? <Image source={{ uri: imageUri }} blurRadius={32} style={styles.backdrop} /> : null}
+      {imageUri ? (
+        <Image source={{ uri: imageUri }} resizeMode="stretch" blurRadius={16} style={styles.backdrop} />
+      ) : null}
       {children}
     </View>
   );
@@ -22,6 +24,5 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: "black",
   },
-  // The scale moves the blur's faded edges outside the frame.
-  backdrop: { ...StyleSheet.absoluteFill, opacity: 0.35, transform: [{ scale: 1.3 }] },
+  backdrop: { ...StyleSheet.absoluteFill, opacity: 0.8 },
 });

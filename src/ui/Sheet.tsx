@@ -82,7 +82,7 @@ export function Sheet({ title, badge, detail, isContentDraggable = true, onClose
             {badge}
             <View style={styles.header}>
               <View style={styles.titles}>
-                <View ref={titleRef} accessible role="heading">
+                <View ref={titleRef} accessible role="heading" style={styles.title}>
                   <Text variant={isNarrowLayout ? "heading" : "title"}>{title}</Text>
                 </View>
                 {detail ? <Text color="textSecondary">{detail}</Text> : null}
@@ -120,6 +120,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  title: { flexShrink: 1 },
   titles: {
     flex: 1,
     flexDirection: "row",

@@ -97,5 +97,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: "black",
   },
-  frame: { width: 220, height: 220, borderWidth: 4, borderColor: "white", borderRadius: radius.sheet },
+  frame: {
+    width: 220,
+    height: 220,
+    borderWidth: 4,
+    borderColor: "white",
+    borderRadius: radius.sheet,
+    // Dims the rest of the picture, so that the frame also shows on white paper.
+    boxShadow: "0 0 0 600px rgba(0, 0, 0, 0.45)",
+  },
 });
