@@ -4,10 +4,10 @@ from django.shortcuts import get_object_or_404
 from django.utils.decorators import method_decorator
 from django.views.decorators.gzip import gzip_page
 from rest_framework import mixins
-from rest_framework.filters import SearchFilter
 from rest_framework.viewsets import ReadOnlyModelViewSet
 
 from accounts.authentication import get_request_user
+from history.filters import SessionSearchFilter
 from history.pagination import SessionPagination
 from history.serializers import SessionDetailSerializer, SessionSerializer
 from photos.models import PhotoScan
@@ -29,15 +29,7 @@ class SessionViewSet(mixins.UpdateModelMixin, mixins.DestroyModelMixin, ReadOnly
         page_count=count_session_rows(PhotoScan.objects.all()),
     )
     pagination_class = SessionPagination
-    filter_backends = [SearchFilter]
-    search_fields = [
-        "title__unaccent__icontains",
-        "summary__unaccent__icontains",
-        "utterances__source_text__unaccent__icontains",
-        "utterances__translated_text__unaccent__icontains",
-        "scans__blocks__text__unaccent__icontains",
-        "scans__blocks__translated__unaccent__icontains",
-    ]
+    filter_backends = [SessionSearchFilter]
 
     def get_queryset(self) -> QuerySet[Session]:
         return super().get_queryset().filter(user=get_request_user(self.request))

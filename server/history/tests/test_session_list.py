@@ -6,6 +6,7 @@ import pytest
 from django.utils import timezone
 
 from config.tests.queries import count_queries
+from history.filters import MAX_SEARCH_TERMS
 from history.pagination import SessionPagination
 from history.tests.factories import SavedSessionFactory
 from translation.models import SessionType
@@ -103,6 +104,20 @@ def test_search_returns_session_once_with_all_turns_counted(api_client, user):
     [row] = api_client.get("/sessions", {"search": "night"}).json()["results"]
 
     assert row["utteranceCount"] == 3
+
+
+def test_search_matches_terms_in_different_utterances(api_client, user):
+    session = SavedSessionFactory(user=user, title="Meeting")
+    UtteranceFactory(session=session, source_text="The night shift starts later.")
+    UtteranceFactory(session=session, source_text="Your pay stays the same.")
+
+    assert get_titles(api_client.get("/sessions", {"search": "night pay"})) == ["Meeting"]
+
+
+def test_search_rejects_too_many_terms(api_client):
+    response = api_client.get("/sessions", {"search": "word " * (MAX_SEARCH_TERMS + 1)})
+
+    assert response.json()["code"] == "invalid_request"
 
 
 def test_search_rejects_nul_character(api_client):
