@@ -1,4 +1,5 @@
 import { waitFor } from "@testing-library/react-native";
+import { delay, HttpResponse } from "msw";
 import { buildProfile } from "../../test/factories";
 import { mockEndpoint, respondWithJson, respondWithNetworkError } from "../../test/mockServer";
 import { getProfile, saveAccount } from "./account";
@@ -30,4 +31,17 @@ it("lets a later change replace an unsent one", async () => {
   await updateProfile({ audioMode: true });
 
   expect(getProfile().audioMode).toBe(true);
+});
+
+it("delivers quick changes in order, even when the first request is slow", async () => {
+  const storedRates = [];
+  mockEndpoint("patch", "/profile", async (changes) => {
+    if (changes.speechRate === 1.25) await delay(100);
+    storedRates.push(changes.speechRate);
+    return HttpResponse.json(buildProfile(changes));
+  });
+
+  await Promise.all([updateProfile({ speechRate: 1.25 }), updateProfile({ speechRate: 1.5 })]);
+
+  expect(storedRates).toEqual([1.25, 1.5]);
 });

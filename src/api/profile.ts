@@ -10,6 +10,8 @@ type ProfileChanges = Schemas["PatchedProfileRequest"];
 /** Changes that apply on this device and that the server has not confirmed. */
 export const useUnsentProfileChanges = createPersistedStore<ProfileChanges>("unsentProfileChanges", {});
 
+let previousRequest: Promise<unknown> = Promise.resolve();
+
 /** Delivers unsent changes, and picks up changes made on the account's other devices. */
 export const PROFILE_QUERY_OPTIONS = queryOptions({
   queryKey: ["profile"],
@@ -33,7 +35,14 @@ export function updateProfileInBackground(changes: ProfileChanges): void {
   updateProfile({}).catch(() => {});
 }
 
-async function sendChanges(changes: ProfileChanges): Promise<Profile> {
+/** Waits for the previous request, because concurrent requests could reach the server in either order. */
+function sendChanges(changes: ProfileChanges): Promise<Profile> {
+  const request = previousRequest.then(() => patchProfile(changes));
+  previousRequest = Promise.allSettled([request]);
+  return request;
+}
+
+async function patchProfile(changes: ProfileChanges): Promise<Profile> {
   const unsentChanges = useUnsentProfileChanges.getState();
   const profile = await sendRequest<Profile>({
     method: "PATCH",
