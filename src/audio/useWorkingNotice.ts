@@ -3,7 +3,7 @@ import { getInterfaceLanguage, i18n } from "../i18n/i18n";
 import { announceText, speakText } from "./audioArbiter";
 import { useScreenReader } from "./screenReader";
 
-export const WORKING_NOTICE_DELAY_MS = 3000;
+const WORKING_NOTICE_DELAY_MS = 3000;
 
 /** Says "Working" when a request is slow: through the screen reader if one is on, otherwise aloud. */
 export function useWorkingNotice(isWorking: boolean): void {

@@ -1,6 +1,17 @@
-import { getSpeechLanguage, sayUtterances, startAudioMode, tapScreen } from "../../../test/audioModeUser";
+import {
+  getSpeechLanguage,
+  sayUtterances,
+  startAudioMode,
+  tapScreen,
+  waitForSpeech,
+} from "../../../test/audioModeUser";
 import { mockTranslation } from "../../../test/interactions";
-import { mockEndpoint, respondWithNetworkError, respondWithNoContent } from "../../../test/mockServer";
+import {
+  mockEndpoint,
+  respondWithError,
+  respondWithNetworkError,
+  respondWithNoContent,
+} from "../../../test/mockServer";
 import { getTranslator } from "../../i18n/i18n";
 
 const VIETNAMESE_TURN_PROMPT = getTranslator("vi")("audioMode.conversation.yourTurn");
@@ -67,4 +78,13 @@ it("saves on a tap after a failure", async () => {
 
 it("does not offer to save a conversation without turns", async () => {
   expect(await sayUtterances("conversation in Vietnamese", "stop")).toEqual(["The conversation has ended."]);
+});
+
+it("offers to save by a tap when the speech server stays down", async () => {
+  await sayUtterances("conversation in Vietnamese", "Hello");
+  mockEndpoint("post", "/transcriptions", respondWithError("engine_unavailable", 503));
+  await tapScreen();
+  await waitForSpeech("Save");
+
+  expect(await tapScreen()).toContain("Saved to History");
 });

@@ -7,10 +7,10 @@ import { getOtherSpeaker } from "../../conversation/speakers";
 import { saveSession } from "../../translation/api";
 import type { Speaker, SpeakerLanguages } from "../../translation/languagePairs";
 import type { Dialogue } from "../dialogue/dialogue";
-import { StopRequestedError } from "../dialogue/errors";
+import { SpeechInputError, StopRequestedError } from "../dialogue/errors";
 import { askConfirmation, askDictation } from "../dialogue/questions";
 import { buildPrompt, sayPrompt, sayResult, speakPassage } from "../dialogue/speaking";
-import { offerRetry } from "../dialogue/tapMenu";
+import { chooseOptionByTap, offerRetry } from "../dialogue/tapMenu";
 import { commitChange } from "../dialogue/waiting";
 import { askForeignLanguage, speakTranslation } from "./turns";
 
@@ -22,10 +22,21 @@ export async function runConversation(dialogue: Dialogue, namedLanguage?: LangCo
 
   const turnCount = await alternateTurns(dialogue, sessionId, { A: getProfile().homeLanguage, B: otherLanguage });
 
-  const shouldSave =
-    turnCount > 0 && (await askConfirmation(dialogue, { prompt: "audioMode.conversation.askSave" }, ["save"]));
-  if (!shouldSave) return sayResult(dialogue, "audioMode.conversation.ended");
-  await saveConversation(dialogue, sessionId);
+  if (turnCount > 0 && (await askToSave(dialogue))) await saveConversation(dialogue, sessionId);
+  else await sayResult(dialogue, "audioMode.conversation.ended");
+}
+
+async function askToSave(dialogue: Dialogue): Promise<boolean> {
+  try {
+    return await askConfirmation(dialogue, { prompt: "audioMode.conversation.askSave" }, ["save"]);
+  } catch (error) {
+    if (!(error instanceof SpeechInputError)) throw error;
+    return offerSaveByTap(dialogue);
+  }
+}
+
+async function offerSaveByTap(dialogue: Dialogue): Promise<boolean> {
+  return (await chooseOptionByTap(dialogue, [{ label: "common.save" }])) !== null;
 }
 
 async function saveConversation(dialogue: Dialogue, sessionId: string): Promise<void> {
@@ -58,6 +69,8 @@ async function alternateTurns(dialogue: Dialogue, sessionId: string, languages: 
     }
   } catch (error) {
     if (error instanceof StopRequestedError) return turnCount;
+    const hasUnsavedTurns = error instanceof SpeechInputError && turnCount > 0;
+    if (hasUnsavedTurns && (await offerSaveByTap(dialogue))) await saveConversation(dialogue, sessionId);
     throw error;
   }
 }
