@@ -4,7 +4,7 @@ import { AudioModule, type NativeAudioModule } from "expo-audio";
 export type PcmBuffer = { samples: Float32Array; sampleRate: number };
 export type PcmStream = { close: () => void };
 
-const PREFERRED_SAMPLE_RATE_HZ = 16_000;
+export const PREFERRED_SAMPLE_RATE_HZ = 16_000;
 
 /** Opens the microphone. Call it inside `runWithMicrophone`, which undoes the record-only session that iOS keeps. */
 export async function openPcmStream(onBuffer: (buffer: PcmBuffer) => void): Promise<PcmStream> {
