@@ -25,16 +25,22 @@ export function LiveTranscript({ hasOriginal }: { hasOriginal: boolean }): React
   const [isOriginalShown, setIsOriginalShown] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
   const listRef = useRef<FlashListRef<ListenChunk>>(null);
-  const scrollOffsetRef = useRef(0);
+  const previousScrollRef = useRef({ offset: 0, endOffset: 0 });
 
   function scrollToNewest(): void {
     if (lines.length > 0) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: !isMotionReduced });
   }
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-    if (contentOffset.y + layoutMeasurement.height >= contentSize.height - END_TOLERANCE_DP) setIsFollowing(true);
-    else if (contentOffset.y < scrollOffsetRef.current) setIsFollowing(false);
-    scrollOffsetRef.current = contentOffset.y;
+    const offset = contentOffset.y;
+    const endOffset = contentSize.height - layoutMeasurement.height;
+    const previousScroll = previousScrollRef.current;
+    previousScrollRef.current = { offset, endOffset };
+
+    // A change of layout can also lower the offset, and then it moves the end too.
+    const hasUserScrolledUp = offset < previousScroll.offset && endOffset === previousScroll.endOffset;
+    if (offset >= endOffset - END_TOLERANCE_DP) setIsFollowing(true);
+    else if (hasUserScrolledUp) setIsFollowing(false);
   }
 
   function resumeFollowing(): void {
