@@ -5,7 +5,7 @@ from rest_framework import serializers
 from accounts.models import MAX_DISPLAY_NAME_LENGTH, MAX_SPEECH_RATE, MAX_VOICE_ID_LENGTH, MIN_SPEECH_RATE, User
 from accounts.services import update_profile
 from accounts.sign_in import SignInResult
-from config.fields import LanguageField, SingleLineTextField
+from config.fields import LanguageField, SingleLineTextField, TimestampField
 from engine.languages import LangCode
 
 MAX_EMAIL_LENGTH = 254
@@ -61,7 +61,7 @@ class ProfileSerializer(serializers.Serializer[User]):
     voiceId = serializers.CharField(
         source="voice_id", max_length=MAX_VOICE_ID_LENGTH, allow_blank=True, help_text="Empty for the default voice."
     )
-    createdAt = serializers.DateTimeField(source="created_at", read_only=True)
+    createdAt = TimestampField(source="created_at", read_only=True)
 
     def update(self, instance: User, validated_data: dict[str, object]) -> User:
         return update_profile(user_id=instance.id, changes=validated_data)

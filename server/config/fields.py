@@ -1,4 +1,5 @@
 import unicodedata
+from datetime import UTC
 from functools import partial
 
 from rest_framework import serializers
@@ -26,3 +27,9 @@ class SingleLineTextField(NormalizedTextField):
 
     def to_internal_value(self, data: str) -> str:
         return " ".join(super().to_internal_value(data).split())
+
+
+class TimestampField(serializers.DateTimeField):
+    """Always in UTC. DRF otherwise looks up the current time zone for each value, which is slow in a long list."""
+
+    timezone = UTC

@@ -3,7 +3,7 @@ from datetime import timedelta
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from config.fields import LanguageField, SingleLineTextField
+from config.fields import LanguageField, SingleLineTextField, TimestampField
 from listen.models import ListenChunkStatus
 from listen.serializers import ListenChunkSerializer, SummaryChunkSerializer
 from photos.serializers import PhotoScanSerializer
@@ -17,9 +17,9 @@ class SessionSerializer(serializers.Serializer[Session]):
     title = SingleLineTextField(max_length=MAX_TITLE_LENGTH)
     langA = LanguageField(source="lang_a", read_only=True)
     langB = LanguageField(source="lang_b", read_only=True, allow_null=True)
-    startedAt = serializers.DateTimeField(source="started_at", read_only=True)
-    endedAt = serializers.DateTimeField(source="ended_at", read_only=True, allow_null=True)
-    updatedAt = serializers.DateTimeField(
+    startedAt = TimestampField(source="started_at", read_only=True)
+    endedAt = TimestampField(source="ended_at", read_only=True, allow_null=True)
+    updatedAt = TimestampField(
         source="updated_at", read_only=True, help_text="Changes whenever the title or the content does."
     )
     durationMs = serializers.SerializerMethodField("get_duration_ms")

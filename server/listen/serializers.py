@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from config.fields import LanguageField
+from config.fields import LanguageField, TimestampField
 from listen.models import ListenChunk, ListenChunkStatus, SummaryChunk
 from listen.summaries import SummarySnapshot, SummaryStatus
 from translation.models import SessionState
@@ -38,7 +38,7 @@ class ListenChunkSerializer(ListenGapSerializer):
 class SummaryChunkSerializer(serializers.Serializer[SummaryChunk]):
     id = serializers.UUIDField()
     sessionId = serializers.UUIDField(source="session_id")
-    windowStart = serializers.DateTimeField(source="window_start")
+    windowStart = TimestampField(source="window_start")
     text = serializers.CharField()
 
 

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from config.fields import LanguageField, SingleLineTextField
+from config.fields import LanguageField, SingleLineTextField, TimestampField
 from rooms.join_codes import normalize_join_code
 from rooms.models import MAX_ROOM_NAME_LENGTH, MemberRole, TranslationStatus
 
@@ -29,7 +29,7 @@ class MessageSerializer(serializers.Serializer[object]):
         help_text="Null when the caller needs no translation. `translated` is final.",
     )
     idiomNote = serializers.CharField(source="idiom_note", allow_null=True, help_text="In the caller's language.")
-    sentAt = serializers.DateTimeField(source="sent_at")
+    sentAt = TimestampField(source="sent_at")
 
 
 class RoomPositionSerializer(serializers.Serializer[object]):
@@ -45,7 +45,7 @@ class RoomSerializer(RoomPositionSerializer):
     name = serializers.CharField()
     ownerId = serializers.UUIDField(source="owner_id")
     joinCode = serializers.CharField(source="join_code", allow_null=True, help_text="Null except for the owner.")
-    createdAt = serializers.DateTimeField(source="created_at")
+    createdAt = TimestampField(source="created_at")
     unreadCount = serializers.IntegerField(
         source="unread_count", help_text="Other members' messages after `lastReadSequence`."
     )
@@ -64,7 +64,7 @@ class MemberSerializer(serializers.Serializer[object]):
     displayName = serializers.CharField(source="user.display_name")
     role = serializers.ChoiceField(MemberRole.choices)
     language = LanguageField()
-    joinedAt = serializers.DateTimeField(source="joined_at")
+    joinedAt = TimestampField(source="joined_at")
 
 
 class MessagePageSerializer(serializers.Serializer[object]):

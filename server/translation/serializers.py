@@ -2,7 +2,7 @@ from django.core.files.uploadedfile import UploadedFile
 from drf_spectacular.utils import PolymorphicProxySerializer
 from rest_framework import serializers
 
-from config.fields import LanguageField, NormalizedTextField
+from config.fields import LanguageField, NormalizedTextField, TimestampField
 from translation.models import MAX_TEXT_LENGTH, SessionType, Speaker, Utterance
 from translation.turns import LanguageUncertainTurn, SameLanguageTurn, TranslatedTurn, TurnResult
 
@@ -18,7 +18,7 @@ class UtteranceSerializer(serializers.Serializer[Utterance]):
     translatedText = serializers.CharField(source="translated_text")
     targetLang = LanguageField(source="target_lang")
     idiomNote = serializers.CharField(source="idiom_note", allow_null=True)
-    createdAt = serializers.DateTimeField(source="created_at")
+    createdAt = TimestampField(source="created_at")
 
 
 class TurnSerializer(serializers.Serializer[None]):
