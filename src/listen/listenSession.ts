@@ -5,6 +5,7 @@ import { announceImmediately, speakText, stopSpeech } from "../audio/audioArbite
 import { requestMicrophonePermission } from "../audio/microphonePermission";
 import type { SpeechOutcome } from "../audio/synthesizeSpeech";
 import { i18n } from "../i18n/i18n";
+import { waitForState } from "../storage/waitForState";
 import { createSession, type ListenSession, requestSummary } from "./api";
 import { type FinalStatus, isCurrentSession, isLiveStatus, type ListenState, useListenSession } from "./listenStore";
 import { MAX_RECORDING_MS, SessionRecorder } from "./SessionRecorder";
@@ -77,7 +78,7 @@ export async function stopListening(): Promise<StopOutcome> {
     enqueueStop(recorder.sessionId);
     await captureEnd;
   }
-  while (getState().status === "stopping" && !getState().isDelayed) await waitForStateChange();
+  await waitForState(useListenSession, ({ status, isDelayed }) => status !== "stopping" || isDelayed);
   return getStopOutcome(getState());
 }
 
@@ -132,13 +133,4 @@ function handleProgress(sessionId: string, positionMs: number, inputLevel: numbe
 
 function getStopOutcome({ status }: ListenState): StopOutcome {
   return status === "saved" || status === "empty" || status === "failed" ? status : "queued";
-}
-
-function waitForStateChange(): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = useListenSession.subscribe(() => {
-      unsubscribe();
-      resolve();
-    });
-  });
 }

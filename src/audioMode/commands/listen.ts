@@ -9,13 +9,14 @@ import {
 } from "../../listen/listenSession";
 import { isLiveStatus, useListenSession } from "../../listen/listenStore";
 import { buildSpokenSummary } from "../../listen/summaries";
+import { waitForState } from "../../storage/waitForState";
 import type { Dialogue } from "../dialogue/dialogue";
 import { SpeechInputError, StopRequestedError } from "../dialogue/errors";
 import { askChoice, askLanguage } from "../dialogue/questions";
 import { buildPrompt, type PromptKey, sayPrompt, sayResult, speakResult } from "../dialogue/speaking";
 import { isAppInBackground } from "../dialogue/stepRunner";
 import { chooseOptionByTap } from "../dialogue/tapMenu";
-import { commitChange, runWork, waitForState } from "../dialogue/waiting";
+import { commitChange, runWork } from "../dialogue/waiting";
 
 const STOP_PROMPTS: Record<StopOutcome, PromptKey> = {
   saved: "translation.savedToHistory",

@@ -2,6 +2,7 @@ import { getProfile } from "../../api/account";
 import type { LangCode } from "../../api/types";
 import { ScanJob } from "../../photo/scanJob";
 import { getSpokenBlock, isScanPending, type PhotoScan } from "../../photo/scans";
+import { waitForState } from "../../storage/waitForState";
 import { runWithCamera } from "../dialogue/camera";
 import type { Dialogue } from "../dialogue/dialogue";
 import { StopRequestedError } from "../dialogue/errors";
@@ -9,7 +10,7 @@ import { askConfirmation, askQuestion } from "../dialogue/questions";
 import { readItems } from "../dialogue/reading";
 import { buildPrompt, sayPrompt, sayResult } from "../dialogue/speaking";
 import { offerRetry } from "../dialogue/tapMenu";
-import { runWork, waitForState, waitForTapOrTimeout } from "../dialogue/waiting";
+import { runWork, waitForTapOrTimeout } from "../dialogue/waiting";
 import { matchCommand, matchLanguage } from "../matching/matchSpeech";
 import { getFramingAdvice } from "./framingAdvice";
 

@@ -1,4 +1,3 @@
-import type { StoreApi } from "zustand";
 import { waitForTimeout } from "../../audio/waitForTimeout";
 import type { Dialogue, StepView } from "./dialogue";
 import { WorkCancelledError } from "./errors";
@@ -7,25 +6,6 @@ function waitForAbort(signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
     signal.addEventListener("abort", () => resolve());
     if (signal.aborted) resolve();
-  });
-}
-
-/** Resolves once the state of `store` satisfies `predicate`, or `signal` aborts. */
-export function waitForState<State>(
-  store: StoreApi<State>,
-  predicate: (state: State) => boolean,
-  signal: AbortSignal,
-): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = store.subscribe(checkState);
-    signal.addEventListener("abort", checkState);
-    checkState();
-
-    function checkState(): void {
-      if (!signal.aborted && !predicate(store.getState())) return;
-      unsubscribe();
-      resolve();
-    }
   });
 }
 
