@@ -1,7 +1,7 @@
 import type { Utterance } from "../api/types";
 import type { SpeechContent } from "../audio/audioArbiter";
 import { formatElapsedTime } from "../i18n/dates";
-import { i18n } from "../i18n/i18n";
+import { describeGap } from "../listen/describeGap";
 import { formatScanText } from "../photo/scans";
 import { getSpokenTranslation } from "../translation/getSpokenTranslation";
 import type { SessionDetail } from "./types";
@@ -42,6 +42,5 @@ function formatUtterance({ sourceText, translatedText, idiomNote }: Utterance): 
 }
 
 function formatListenChunk({ offsetMs, status, utterance }: SessionDetail["listenChunks"][number]): string {
-  const gapKey = status === "interrupted" ? "listen.line.interrupted" : "listen.line.untranscribed";
-  return `${formatElapsedTime(offsetMs)}\n${utterance ? formatUtterance(utterance) : `[${i18n.t(gapKey)}]`}`;
+  return `${formatElapsedTime(offsetMs)}\n${utterance ? formatUtterance(utterance) : `[${describeGap(status)}]`}`;
 }

@@ -9,6 +9,7 @@ import { MONOSPACE_FONT } from "../ui/fonts";
 import { Notice } from "../ui/Notice";
 import { Text } from "../ui/Text";
 import { spacing } from "../ui/theme";
+import { describeGap } from "./describeGap";
 
 type Props = {
   chunk: Schemas["ListenChunk"];
@@ -38,10 +39,8 @@ export function TranscriptLine(props: Props): ReactNode {
 function LineContent({ chunk: { status, utterance }, isOriginalShown, emphasis = "normal" }: Props): ReactNode {
   const { t } = useTranslation();
 
-  if (!utterance) {
-    const text = t(status === "interrupted" ? "listen.line.interrupted" : "listen.line.untranscribed");
-    return <Notice tone="neutral" icon={WarningCircleIcon} text={text} />;
-  }
+  if (!utterance) return <Notice tone="neutral" icon={WarningCircleIcon} text={describeGap(status)} />;
+
   return (
     <>
       <Text
