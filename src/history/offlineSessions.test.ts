@@ -88,3 +88,12 @@ it.each([
 
   expect(await searchOfflineSessions(search)).toHaveLength(expectedCount);
 });
+
+it.each([
+  ["Nhà ga ở đâu", "nha ga o dau"],
+  ["Łódź", "lodz"],
+])("finds the offline title %j by %j", async (title, search) => {
+  await syncWithServer([buildSession({ title })]);
+
+  expect(await searchOfflineSessions(search)).toHaveLength(1);
+});

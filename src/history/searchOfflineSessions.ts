@@ -1,3 +1,4 @@
+import { removeAccents } from "../i18n/removeAccents";
 import { readOfflineSession, useOfflineSessions } from "./offlineSessions";
 import { listSearchableTexts } from "./sessionContent";
 import type { Session } from "./types";
@@ -19,8 +20,5 @@ async function containsTerms(sessionId: string, terms: string[]): Promise<boolea
 }
 
 function foldText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
+  return removeAccents(text.toLowerCase());
 }
