@@ -63,3 +63,12 @@ it("keeps the talk buttons after a first denial of the microphone", async () => 
   await screen.findByRole("link", { name: "Open Settings" });
   expect(screen.getAllByRole("button", { name: /^Speak/ })).toHaveLength(2);
 });
+
+it("explains why typed text over the limit cannot be translated", async () => {
+  await renderSignedInApp("/conversation");
+  await pressButton("Type");
+
+  fireEvent.changeText(screen.getByLabelText("Text to translate"), "a".repeat(2001));
+
+  expect(screen.getByText("Use 1 to 2000 characters")).toBeOnTheScreen();
+});

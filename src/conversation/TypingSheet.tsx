@@ -6,10 +6,10 @@ import type { LangCode } from "../api/types";
 import { getTranslator } from "../i18n/i18n";
 import { NATIVE_LANGUAGE_NAMES } from "../i18n/languages";
 import type { Speaker } from "../translation/languagePairs";
+import { SourceTextField } from "../translation/SourceTextField";
 import { Button } from "../ui/Button";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { Sheet } from "../ui/Sheet";
-import { TextField } from "../ui/TextField";
 import type { Conversation } from "./useConversation";
 
 type Props = {
@@ -59,14 +59,10 @@ function TypingForm({ draftStore, language, onSubmit }: FormProps): ReactNode {
 
   return (
     <>
-      <TextField
-        label={t("translation.text")}
-        isLabelVisible={false}
-        placeholder={t("translation.textPlaceholder")}
-        multiline
+      <SourceTextField
+        t={t}
         autoFocus
         language={language}
-        characterLimit={MAX_TEXT_LENGTH}
         value={text}
         onChangeText={(nextText) => draftStore.setState({ text: nextText })}
       />

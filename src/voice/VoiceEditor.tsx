@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { countCharacters, MAX_TEXT_LENGTH } from "../api/limits";
 import { useIsMicrophoneDenied } from "../audio/microphonePermission";
 import { SourceLanguageSheet } from "../translation/SourceLanguageSheet";
-import { TextField } from "../ui/TextField";
+import { SourceTextField } from "../translation/SourceTextField";
 import type { VoiceTranslation, VoiceView } from "./useVoiceTranslation";
 
 type Props = { editor: Extract<VoiceView, { type: "editor" }>; voice: VoiceTranslation };
@@ -13,24 +12,15 @@ export function VoiceEditor({ editor: { text, isAlreadyInTarget, candidateLangs 
   const isMicrophoneDenied = useIsMicrophoneDenied();
   const { source, target } = voice.pair;
 
-  function getInputError(): string | null {
-    if (countCharacters(text) > MAX_TEXT_LENGTH) return t("common.invalidLength", { max: MAX_TEXT_LENGTH });
-    return isAlreadyInTarget ? t("voice.alreadyInTarget", { language: t(`languages.${target}`) }) : null;
-  }
-
   return (
     <>
-      <TextField
-        label={t("translation.text")}
-        isLabelVisible={false}
-        placeholder={t("translation.textPlaceholder")}
-        multiline
+      <SourceTextField
+        t={t}
         autoFocus={!isMicrophoneDenied && !candidateLangs && !isAlreadyInTarget}
         language={source === "auto" ? undefined : source}
-        characterLimit={MAX_TEXT_LENGTH}
         value={text}
         onChangeText={voice.editText}
-        errorMessage={getInputError()}
+        errorMessage={isAlreadyInTarget ? t("voice.alreadyInTarget", { language: t(`languages.${target}`) }) : null}
       />
       {candidateLangs && (
         <SourceLanguageSheet
